@@ -1,5 +1,6 @@
 import inks from '../../../assets/catalogs/inks.json';
 import type { InkType, Wetness } from '../domain/combo';
+import { createNameIndex, type NameIndex } from './createNameIndex';
 import { getSearchKey } from './textMatching';
 
 export interface InkAttributes {
@@ -19,10 +20,15 @@ export interface NamedInk extends InkAttributes {
  */
 export const INK_CATALOG = inks as readonly NamedInk[];
 
-let inksBySearchKey: Map<string, NamedInk> | undefined;
+let inkIndex: NameIndex<NamedInk> | undefined;
+
+/** Builds the index on the first call, so that app launch does not normalize the names. */
+export function getInkCatalogIndex(): NameIndex<NamedInk> {
+  inkIndex ??= createNameIndex(INK_CATALOG);
+  return inkIndex;
+}
 
 /** Returns the catalog ink whose search key equals the search key of `name`. */
 export function findCatalogInk(name: string): NamedInk | undefined {
-  inksBySearchKey ??= new Map(INK_CATALOG.map((ink) => [getSearchKey(ink.name), ink]));
-  return inksBySearchKey.get(getSearchKey(name));
+  return getInkCatalogIndex().get(getSearchKey(name))?.item;
 }
