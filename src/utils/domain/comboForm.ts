@@ -1,0 +1,77 @@
+import { object, string, type StringSchema } from 'yup';
+
+import { type ComboDraft, type ComboSetup, DEFAULT_SETUP } from './combo';
+import {
+  CLEANING_INTERVAL_MAX_DAYS,
+  isCleaningInterval,
+  isWithinLength,
+  NAME_MAX_LENGTH,
+  NICKNAME_MAX_LENGTH,
+} from './comboRules';
+import { DEFAULT_INK_COLOR } from './inkColors';
+import type { LocalDate } from './localDate';
+
+/** The fields of a combo that the form edits. */
+export type ComboFields = Omit<ComboDraft, 'lastUsedOn' | 'putAwayOn'>;
+
+/** `ComboFields` as typed: untrimmed, with an empty string for an absent value. */
+export interface ComboFormValues extends ComboSetup {
+  pen: string;
+  ink: string;
+  nickname: string;
+  inkColor: string;
+  inkedOn: LocalDate;
+  cleaningIntervalDays: string;
+}
+
+function createTextSchema(maxLength: number): StringSchema {
+  return string()
+    .trim()
+    .test('maxLength', `Use ${maxLength} characters or fewer`, (text = '') =>
+      isWithinLength(text, maxLength),
+    );
+}
+
+export const comboFormSchema = object({
+  pen: createTextSchema(NAME_MAX_LENGTH).required('Enter the pen’s name'),
+  ink: createTextSchema(NAME_MAX_LENGTH).required('Enter the ink’s name'),
+  nickname: createTextSchema(NICKNAME_MAX_LENGTH),
+  cleaningIntervalDays: string()
+    .trim()
+    .test(
+      'range',
+      `Enter 1 to ${CLEANING_INTERVAL_MAX_DAYS} days`,
+      (text) => !text || isCleaningInterval(Number(text)),
+    ),
+});
+
+export function createDefaultFields(today: LocalDate): ComboFields {
+  return { ...DEFAULT_SETUP, pen: '', ink: '', inkColor: DEFAULT_INK_COLOR, inkedOn: today };
+}
+
+export function convertToFormValues(fields: ComboFields): ComboFormValues {
+  return {
+    pen: fields.pen,
+    ink: fields.ink,
+    nickname: fields.nickname ?? '',
+    inkColor: fields.inkColor,
+    nib: fields.nib,
+    inkType: fields.inkType,
+    wetness: fields.wetness,
+    paperGrade: fields.paperGrade,
+    paperBrandId: fields.paperBrandId,
+    inkedOn: fields.inkedOn,
+    cleaningIntervalDays: fields.cleaningIntervalDays?.toString() ?? '',
+  };
+}
+
+/** `values` must have passed `comboFormSchema`. */
+export function convertFromFormValues(values: ComboFormValues): ComboFields {
+  return {
+    ...values,
+    pen: values.pen.trim(),
+    ink: values.ink.trim(),
+    nickname: values.nickname.trim() || undefined,
+    cleaningIntervalDays: Number(values.cleaningIntervalDays) || undefined,
+  };
+}
