@@ -55,7 +55,6 @@ export interface AlertScheduler {
 }
 
 export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   getAllKeys(): Promise<readonly string[]>;
   setItem(key: string, value: string): Promise<void>;
