@@ -1,0 +1,57 @@
+import {
+  computeStatistics,
+  listStatisticsDates,
+  type Statistics,
+} from '../../utils/domain/computeStatistics';
+import { assertPro } from '../../utils/domain/proRules';
+import { encodeScoreRecord } from '../../utils/domain/scoreHistory';
+import { mergeHistory, pruneHistory, readHistory } from '../../utils/storage/scoreHistoryStorage';
+import { getScoresKey } from '../../utils/storage/storageKeys';
+import { writeValue } from '../../utils/storage/storedValues';
+import { readUsage } from '../../utils/storage/usageStorage';
+import type { Validated } from '../../utils/storage/validators';
+import { selectScoredCombos } from '../combos/comboSelectors';
+import { selectCombos } from '../combos/combosSlice';
+import { selectToday } from '../device/deviceSlice';
+import { selectIsPro } from '../settings/settingsSlice';
+import type { AsyncAppThunk } from '../storeTypes';
+import { selectIsWeatherFromToday } from '../weather/weatherSelectors';
+
+export function recordTodaysScores(): AsyncAppThunk {
+  return (_dispatch, getState, { enqueueStorageTask, storage }) =>
+    enqueueStorageTask(async () => {
+      const state = getState();
+      if (!selectIsWeatherFromToday(state)) return;
+      const today = selectToday(state);
+      await pruneHistory(storage, today);
+
+      const scoredCombos = selectScoredCombos(state) ?? [];
+      if (scoredCombos.length === 0) return;
+      const scores = Object.fromEntries(
+        scoredCombos.map(({ combo, score }) => [combo.id, encodeScoreRecord(score)]),
+      );
+      // Only a combo that was put away today has a record that `scores` lacks. Otherwise nothing
+      // needs to be read, which keeps history out of the launch.
+      if (selectCombos(state).some((combo) => combo.putAwayOn === today)) {
+        await mergeHistory(storage, { [today]: scores });
+      } else {
+        await writeValue(storage, getScoresKey(today), scores);
+      }
+    });
+}
+
+export function loadStatistics(): AsyncAppThunk<Validated<Statistics>> {
+  return (_dispatch, getState, { enqueueStorageTask, storage }) =>
+    enqueueStorageTask(async () => {
+      assertPro(selectIsPro(getState()), 'statistics');
+      const combos = selectCombos(getState());
+      const comboIds = combos.map((combo) => combo.id);
+      const dates = listStatisticsDates(selectToday(getState()));
+      const history = await readHistory(storage, dates);
+      const usage = await readUsage(storage, comboIds);
+      return {
+        value: computeStatistics(combos, history.value, usage.value, dates),
+        isCorrupt: history.isCorrupt || usage.isCorrupt,
+      };
+    });
+}

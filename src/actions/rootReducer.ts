@@ -1,0 +1,19 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { alertsSlice } from './alerts/alertsSlice';
+import { combosSlice } from './combos/combosSlice';
+import { deviceSlice } from './device/deviceSlice';
+import { launchSlice } from './launch/launchSlice';
+import { settingsSlice } from './settings/settingsSlice';
+import { usageSlice } from './usage/usageSlice';
+import { weatherSlice } from './weather/weatherSlice';
+
+export const rootReducer = combineSlices(
+  alertsSlice,
+  combosSlice,
+  deviceSlice,
+  launchSlice,
+  settingsSlice,
+  usageSlice,
+  weatherSlice,
+);
