@@ -1,0 +1,34 @@
+import type { ComboDraft } from '../domain/combo';
+import type { LocalDate } from '../domain/localDate';
+import { DATE_FIELDS, type ImportDraft, type ImportProblem } from './importDraft';
+
+export interface ResolvedImportDraft {
+  /** `undefined` while a name is too long, or a date is ambiguous or in the future. */
+  comboDraft?: ComboDraft;
+  /** The draft's own problems, then its dates after `today`. */
+  problems: ImportProblem[];
+}
+
+const BLOCKING_KINDS: readonly ImportProblem['kind'][] = [
+  'nameTooLong',
+  'ambiguousDate',
+  'futureDate',
+];
+
+function findFutureDates(draft: ImportDraft, today: LocalDate): ImportProblem[] {
+  return DATE_FIELDS.flatMap((field) => {
+    const date = draft[field];
+    return date !== undefined && date > today ? [{ kind: 'futureDate', field, date }] : [];
+  });
+}
+
+/** Returns every problem of `draft`, and the combo to store unless a problem prevents that. */
+export function resolveImportDraft(draft: ImportDraft, today: LocalDate): ResolvedImportDraft {
+  const { rowNumber, guessedFields, problems: draftProblems, ...fields } = draft;
+  const problems = [...draftProblems, ...findFutureDates(draft, today)];
+  if (problems.some((problem) => BLOCKING_KINDS.includes(problem.kind))) return { problems };
+
+  // The default is the latest fill date that is consistent with the row's other dates.
+  const inkedOn = fields.inkedOn ?? fields.lastUsedOn ?? fields.putAwayOn ?? today;
+  return { comboDraft: { ...fields, inkedOn }, problems };
+}
