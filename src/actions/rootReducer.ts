@@ -5,6 +5,7 @@ import { combosSlice } from './combos/combosSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { launchSlice } from './launch/launchSlice';
 import { settingsSlice } from './settings/settingsSlice';
+import { importPreviewSlice } from './transfer/importPreviewSlice';
 import { usageSlice } from './usage/usageSlice';
 import { weatherSlice } from './weather/weatherSlice';
 
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   alertsSlice,
   combosSlice,
   deviceSlice,
+  importPreviewSlice,
   launchSlice,
   settingsSlice,
   usageSlice,

@@ -78,6 +78,8 @@ export interface FileTransfer {
   pickFile(): Promise<PickedFile | undefined>;
   /** Resolves when the share sheet closes. The system does not report whether the user saved. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the app's own copies of picked and shared files. */
+  deleteCachedFiles(): Promise<void>;
 }
 
 export interface Clock {

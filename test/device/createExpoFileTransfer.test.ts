@@ -99,3 +99,13 @@ describe.each([
     expect(readCachedTexts()).toEqual(['second']);
   });
 });
+
+describe('deleteCachedFiles', () => {
+  it('deletes a copy that has not expired', async () => {
+    await shareText('pen');
+
+    await fileTransfer.deleteCachedFiles();
+
+    expect(readCachedTexts()).toEqual([]);
+  });
+});

@@ -4,7 +4,7 @@ import {
   type Statistics,
 } from '../../utils/domain/computeStatistics';
 import { assertPro } from '../../utils/domain/proRules';
-import { encodeScoreRecord } from '../../utils/domain/scoreHistory';
+import { buildDailyScores } from '../../utils/domain/scoreHistory';
 import { mergeHistory, pruneHistory, readHistory } from '../../utils/storage/scoreHistoryStorage';
 import { getScoresKey } from '../../utils/storage/storageKeys';
 import { writeValue } from '../../utils/storage/storedValues';
@@ -27,9 +27,7 @@ export function recordTodaysScores(): AsyncAppThunk {
 
       const scoredCombos = selectScoredCombos(state) ?? [];
       if (scoredCombos.length === 0) return;
-      const scores = Object.fromEntries(
-        scoredCombos.map(({ combo, score }) => [combo.id, encodeScoreRecord(score)]),
-      );
+      const scores = buildDailyScores(scoredCombos);
       // Only a combo that was put away today has a record that `scores` lacks. Otherwise nothing
       // needs to be read, which keeps history out of the launch.
       if (selectCombos(state).some((combo) => combo.putAwayOn === today)) {

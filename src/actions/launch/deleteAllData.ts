@@ -7,9 +7,10 @@ import { loadStoredData } from './loadStoredData';
 
 /** Returns the app to a fresh install. The alert listener then cancels the alerts. */
 export function deleteAllData(): AsyncAppThunk {
-  return (dispatch, _getState, { enqueueStorageTask, storage }) =>
+  return (dispatch, _getState, { enqueueStorageTask, fileTransfer, storage }) =>
     enqueueStorageTask(async () => {
       dispatch(weatherRequestDiscarded());
+      await fileTransfer.deleteCachedFiles();
       // multiRemove is not atomic on iOS. Without the combos, any remaining records are ignored.
       await storage.multiRemove([COMBOS_KEY]);
       dispatch(combosStored([]));

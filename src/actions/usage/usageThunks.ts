@@ -21,11 +21,14 @@ export function loadUsage(comboId: string): AsyncAppThunk {
     });
 }
 
+/** Resolves to the entries before the change, which `restoreUsage` accepts. */
+type UsageThunk = AsyncAppThunk<UsageEntry[]>;
+
 /** Changes the usage log of a combo, then sets its `lastUsedOn` to the log's latest date. */
 function updateUsage(
   comboId: string,
   updateEntries: (entries: UsageEntry[], today: LocalDate) => UsageEntry[],
-): AsyncAppThunk {
+): UsageThunk {
   return (dispatch, getState, { device, enqueueStorageTask, storage }) =>
     enqueueStorageTask(async () => {
       const { lastUsedOn } = getExistingCombo(getState(), comboId);
@@ -38,20 +41,25 @@ function updateUsage(
       dispatch(usageLoaded({ comboId, entries, isComplete: true }));
       await dispatch(commitComboChanges(comboId, { lastUsedOn: entries.at(-1)?.date }));
       device.playConfirmationHaptic();
+      return previousEntries;
     });
 }
 
-export function logUse(comboId: string): AsyncAppThunk {
+export function logUse(comboId: string): UsageThunk {
   return updateUsage(comboId, addUse);
 }
 
-/** Removes today's use, with its note. */
-export function undoUse(comboId: string): AsyncAppThunk {
+/** Also removes today's note. */
+export function removeTodaysUse(comboId: string): UsageThunk {
   return updateUsage(comboId, removeUse);
 }
 
+export function restoreUsage(comboId: string, entries: UsageEntry[]): UsageThunk {
+  return updateUsage(comboId, () => entries);
+}
+
 /** Sets today's note, or clears it when `outcome` is `undefined`. */
-export function saveNote(comboId: string, outcome: WritingOutcome | undefined): AsyncAppThunk {
+export function saveNote(comboId: string, outcome: WritingOutcome | undefined): UsageThunk {
   return (dispatch, getState) =>
     dispatch(
       updateUsage(comboId, (entries, today) => {

@@ -1,14 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
 import moment from 'moment';
 
+import type { ComboSetup } from '../../utils/domain/combo';
 import { buildForecastDay, type ConditionsAdjuster } from '../../utils/domain/forecast';
 import { getDateAtOffset, getDeviceDate, type LocalDate } from '../../utils/domain/localDate';
 import type { Conditions } from '../../utils/domain/weather';
 import { estimateIndoorConditions } from '../../utils/scoring/estimateIndoorConditions';
+import { scoreForecastWeek } from '../../utils/scoring/scoreForecastWeek';
 import { selectTimeMs, selectToday } from '../device/deviceSlice';
 import {
   selectEnvironment,
   selectHasAirConditioning,
+  selectIsPro,
   selectRoomTempC,
 } from '../settings/settingsSlice';
 import type { RootState } from '../storeTypes';
@@ -61,6 +64,17 @@ export function selectLocationDate(state: RootState): LocalDate {
     ? getDateAtOffset(selectTimeMs(state), snapshot.utcOffsetSeconds)
     : selectToday(state);
 }
+
+/** Empty without Pro. */
+export const selectForecastWeek = createSelector(
+  [
+    selectForecastDays,
+    selectLocationDate,
+    selectIsPro,
+    (_state: RootState, setup: ComboSetup) => setup,
+  ],
+  (days, firstDate, isPro, setup) => (isPro ? scoreForecastWeek(setup, days, firstDate) : []),
+);
 
 export function selectShouldRefreshOnResume(state: RootState): boolean {
   const snapshot = selectSnapshot(state);

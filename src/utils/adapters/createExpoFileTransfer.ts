@@ -3,7 +3,11 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileTransfer, PickedFile, SharedFile } from '../services';
-import { createTransferDirectory, deleteExpiredTransfers } from './transferCache';
+import {
+  createTransferDirectory,
+  deleteAllTransfers,
+  deleteExpiredTransfers,
+} from './transferCache';
 
 async function pickFile(): Promise<PickedFile | undefined> {
   // File providers report many different MIME types for CSV, so a filter would hide valid files.
@@ -27,5 +31,5 @@ async function shareFile({ name, mimeType, text }: SharedFile): Promise<void> {
 }
 
 export function createExpoFileTransfer(): FileTransfer {
-  return { pickFile, shareFile };
+  return { pickFile, shareFile, deleteCachedFiles: deleteAllTransfers };
 }

@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, type File, Paths } from 'expo-file-system';
 
 const CACHE_DIRECTORY_NAME = 'transfers';
 
@@ -12,12 +12,17 @@ export function createTransferDirectory(): Directory {
   return directory;
 }
 
-export async function deleteExpiredTransfers(): Promise<void> {
+function listTransferDirectories(): (Directory | File)[] {
   const cacheDirectory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME);
-  if (!cacheDirectory.exists) {
-    return;
-  }
-  for (const directory of cacheDirectory.list()) {
+  return cacheDirectory.exists ? cacheDirectory.list() : [];
+}
+
+export async function deleteAllTransfers(): Promise<void> {
+  listTransferDirectories().forEach((directory) => directory.delete());
+}
+
+export async function deleteExpiredTransfers(): Promise<void> {
+  for (const directory of listTransferDirectories()) {
     if (Date.now() - Number(directory.name) > TRANSFER_MAX_AGE_MS) {
       directory.delete();
     }

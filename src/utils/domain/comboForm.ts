@@ -24,6 +24,11 @@ export interface ComboFormValues extends ComboSetup {
   cleaningIntervalDays: string;
 }
 
+/** In the order in which the form shows them. */
+export const TEXT_FIELD_NAMES = ['pen', 'ink', 'nickname', 'cleaningIntervalDays'] as const;
+
+export type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
+
 function createTextSchema(maxLength: number): StringSchema {
   return string()
     .trim()

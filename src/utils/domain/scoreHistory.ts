@@ -1,3 +1,4 @@
+import type { ScoredCombo } from '../scoring/rankCombos';
 import { isIntegerInRange } from './guards';
 import type { LocalDate } from './localDate';
 import type { FlowScore } from './score';
@@ -26,8 +27,14 @@ export function isScoreRecord(value: unknown): value is ScoreRecord {
   return Array.isArray(value) && value.length === 5 && value.every(isScoreValue);
 }
 
-export function encodeScoreRecord(score: FlowScore): ScoreRecord {
+function encodeScoreRecord(score: FlowScore): ScoreRecord {
   return [score.flow, score.dryRisk, score.feather, score.dryTime, score.bleed];
+}
+
+export function buildDailyScores(scoredCombos: readonly ScoredCombo[]): DailyScores {
+  return Object.fromEntries(
+    scoredCombos.map(({ combo, score }) => [combo.id, encodeScoreRecord(score)]),
+  );
 }
 
 export function decodeScoreRecord(record: ScoreRecord): FlowScore {

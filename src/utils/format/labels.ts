@@ -1,4 +1,12 @@
-import type { ComboSetup, InkType, NibSize, Paper, PaperGrade, Wetness } from '../domain/combo';
+import type {
+  ComboDraft,
+  ComboSetup,
+  InkType,
+  NibSize,
+  Paper,
+  PaperGrade,
+  Wetness,
+} from '../domain/combo';
 import { findPaperBrand } from '../domain/paperBrands';
 import type { RiskAxis } from '../domain/score';
 import type { WritingOutcome } from '../domain/usage';
@@ -55,4 +63,15 @@ export function formatPaper(paper: Paper): string {
 /** Returns, for example, "F · Dye · Rhodia 80". */
 export function formatSetup(setup: ComboSetup): string {
   return [setup.nib, INK_TYPE_LABELS[setup.inkType], formatPaper(setup)].join(' · ');
+}
+
+/** Returns, for example, "F · Dye · Medium · Rhodia 80". */
+export function formatFullSetup(setup: ComboSetup): string {
+  const { nib, inkType, wetness } = setup;
+  return [nib, INK_TYPE_LABELS[inkType], WETNESS_LABELS[wetness], formatPaper(setup)].join(' · ');
+}
+
+/** Returns the names that the combo's title leaves out. */
+export function formatComboSubtitle(combo: Pick<ComboDraft, 'pen' | 'ink' | 'nickname'>): string {
+  return combo.nickname === undefined ? combo.ink : `${combo.pen} · ${combo.ink}`;
 }

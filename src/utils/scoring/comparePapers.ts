@@ -23,17 +23,18 @@ export function listPapers(brands: readonly PaperBrand[]): Paper[] {
   ];
 }
 
-/** Scores the pen and ink of `setup` on each grade and each of `brands`, best first. */
+/** Scores the pen and ink of `setup` on each grade, then on each of `brands` from best to worst. */
 export function comparePapers(
   setup: ComboSetup,
   brands: readonly PaperBrand[],
   conditions: Conditions,
 ): PaperScore[] {
-  return listPapers(brands)
-    .map((paper) => ({
-      paper,
-      flow: computeFlowScore({ ...setup, ...paper }, conditions).flow,
-      isCurrent: getPaperId(paper) === getPaperId(setup),
-    }))
-    .sort((first, second) => second.flow - first.flow);
+  const scores = listPapers(brands).map((paper) => ({
+    paper,
+    flow: computeFlowScore({ ...setup, ...paper }, conditions).flow,
+    isCurrent: getPaperId(paper) === getPaperId(setup),
+  }));
+  const gradeScores = scores.filter(({ paper }) => paper.paperBrandId === undefined);
+  const brandScores = scores.filter(({ paper }) => paper.paperBrandId !== undefined);
+  return [...gradeScores, ...brandScores.sort((first, second) => second.flow - first.flow)];
 }

@@ -2,7 +2,7 @@ import type { ComboDraft, Paper } from '../domain/combo';
 import { getSearchKey } from '../search/textMatching';
 import type { ImportDraft } from './importDraft';
 
-function getDuplicateKey({ pen, ink }: Pick<ComboDraft, 'pen' | 'ink'>): string {
+export function getDuplicateKey({ pen, ink }: Pick<ComboDraft, 'pen' | 'ink'>): string {
   return `${getSearchKey(pen)}|${getSearchKey(ink)}`;
 }
 

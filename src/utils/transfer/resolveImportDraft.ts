@@ -22,13 +22,16 @@ function findFutureDates(draft: ImportDraft, today: LocalDate): ImportProblem[] 
   });
 }
 
+/** Without a date in the file, returns the latest one that the row's other dates allow. */
+export function getInkedDate(draft: ImportDraft, today: LocalDate): LocalDate {
+  return draft.inkedOn ?? draft.lastUsedOn ?? draft.putAwayOn ?? today;
+}
+
 /** Returns every problem of `draft`, and the combo to store unless a problem prevents that. */
 export function resolveImportDraft(draft: ImportDraft, today: LocalDate): ResolvedImportDraft {
   const { rowNumber, guessedFields, problems: draftProblems, ...fields } = draft;
   const problems = [...draftProblems, ...findFutureDates(draft, today)];
   if (problems.some((problem) => BLOCKING_KINDS.includes(problem.kind))) return { problems };
 
-  // The default is the latest fill date that is consistent with the row's other dates.
-  const inkedOn = fields.inkedOn ?? fields.lastUsedOn ?? fields.putAwayOn ?? today;
-  return { comboDraft: { ...fields, inkedOn }, problems };
+  return { comboDraft: { ...fields, inkedOn: getInkedDate(draft, today) }, problems };
 }

@@ -1,0 +1,93 @@
+import {
+  listHistoryDates,
+  mergeHistory,
+  readHistory,
+} from '../../utils/storage/scoreHistoryStorage';
+import { assertStorageCapacity } from '../../utils/storage/storageCapacity';
+import { readUsage, writeUsage } from '../../utils/storage/usageStorage';
+import { assignNewComboIds } from '../../utils/transfer/assignNewComboIds';
+import type { Backup } from '../../utils/transfer/backup';
+import { formatBackup } from '../../utils/transfer/formatBackup';
+import { parseBackup } from '../../utils/transfer/parseBackup';
+import { readPickedFile } from '../../utils/transfer/readPickedFile';
+import { checkAlertPermission } from '../alerts/alertThunks';
+import { commitCombos } from '../combos/comboCommits';
+import { selectCombos } from '../combos/combosSlice';
+import { removeOrphanedRecords } from '../combos/comboThunks';
+import { readClock } from '../device/deviceThunks';
+import { selectSettings } from '../settings/settingsSlice';
+import { updateSettings } from '../settings/settingsThunks';
+import type { AsyncAppThunk } from '../storeTypes';
+
+export function shareBackup(): AsyncAppThunk {
+  return async (dispatch, getState, { enqueueStorageTask, fileTransfer, storage }) => {
+    const { today, timestamp } = dispatch(readClock());
+    const backup = await enqueueStorageTask(async (): Promise<Backup> => {
+      const combos = selectCombos(getState());
+      const comboIds = combos.map((combo) => combo.id);
+      const history = await readHistory(storage, await listHistoryDates(storage));
+      const usage = await readUsage(storage, comboIds);
+      return {
+        createdAt: timestamp,
+        combos,
+        history: history.value,
+        usage: usage.value,
+        preferences: selectSettings(getState()),
+      };
+    });
+    await fileTransfer.shareFile({
+      name: `inkvane-backup-${today}.json`,
+      mimeType: 'application/json',
+      text: formatBackup(backup),
+    });
+  };
+}
+
+/** Reads and validates a picked file without changing any data. `undefined` if the user cancels. */
+export function pickBackup(): AsyncAppThunk<Backup | undefined> {
+  return async (_dispatch, _getState, { fileTransfer }) => {
+    const file = await fileTransfer.pickFile();
+    if (!file) return undefined;
+    const backup = parseBackup(await readPickedFile(file, 'backup'));
+    assertStorageCapacity(backup.combos.length);
+    return backup;
+  };
+}
+
+/**
+ * Storage has no transactions. The backup's records are therefore written under new combo IDs,
+ * where they are ignored, until the single write of the combos switches over to them.
+ */
+function replaceCollection(backup: Backup): AsyncAppThunk {
+  return async (dispatch, getState, { enqueueStorageTask, generateId, storage }) => {
+    const { combos, history, usage } = assignNewComboIds(backup, generateId);
+    let discardedCombos = combos;
+    try {
+      await enqueueStorageTask(async () => {
+        const previousCombos = selectCombos(getState());
+        await writeUsage(storage, usage);
+        await mergeHistory(storage, history);
+        await dispatch(commitCombos(combos));
+        discardedCombos = previousCombos;
+      });
+    } finally {
+      await dispatch(removeOrphanedRecords(discardedCombos.map((combo) => combo.id)));
+    }
+  };
+}
+
+/** If it rejects, the current data is unchanged. */
+export function restoreBackup(backup: Backup): AsyncAppThunk<{ hasRestoredPreferences: boolean }> {
+  return async (dispatch, _getState, { logError }) => {
+    await dispatch(replaceCollection(backup));
+    try {
+      await dispatch(updateSettings(backup.preferences));
+    } catch (error) {
+      logError('Restoring preferences failed', error);
+      return { hasRestoredPreferences: false };
+    }
+    // The backup can turn the alert on, on a phone that has not allowed notifications.
+    await dispatch(checkAlertPermission());
+    return { hasRestoredPreferences: true };
+  };
+}
