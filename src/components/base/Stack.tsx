@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { SPACING } from '../theme/layout';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof SPACING;
+  /** Takes the space that its siblings leave. */
+  isFlexible?: boolean;
+}
+
+export function Column({ gap, isFlexible, style, ...viewProps }: Props): ReactNode {
+  return (
+    <View
+      {...viewProps}
+      style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]}
+    />
+  );
+}
+
+export function Row({ style, ...props }: Props): ReactNode {
+  return <Column {...props} style={[styles.row, style]} />;
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+});

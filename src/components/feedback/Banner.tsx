@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { AppText } from '../base/AppText';
+import type { ButtonAction } from '../base/Button';
+import type { Tone } from '../base/Chip';
+import { Icon, type IconName } from '../base/Icon';
+import { Row } from '../base/Stack';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/layout';
+import { useColors } from '../theme/useColors';
+import { useAnnouncement } from './useAnnouncement';
+
+interface Props {
+  message: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: ButtonAction;
+}
+
+export function Banner({
+  message,
+  icon = 'alert-circle-outline',
+  tone = 'accent',
+  action,
+}: Props): ReactNode {
+  const colors = useColors();
+  useAnnouncement(message);
+  return (
+    <Row style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}>
+      <Icon name={icon} size={20} color={tone} />
+      <AppText
+        role="alert"
+        variant="caption"
+        color={tone}
+        style={[styles.message, !action && styles.lastItem]}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <TouchableRipple
+          borderless
+          role="button"
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
+          <AppText variant="bodyStrong" color={tone}>
+            {action.label}
+          </AppText>
+        </TouchableRipple>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADII.field, paddingLeft: SPACING.lg },
+  message: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.md },
+  lastItem: { paddingRight: SPACING.lg },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '45%',
+    borderRadius: RADII.field,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
+});

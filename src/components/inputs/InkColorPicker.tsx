@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, TouchableOpacity, View } from 'react-native';
+
+import { INK_COLORS } from '../../utils/domain/inkColors';
+import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING } from '../theme/layout';
+import { useInkColor } from '../theme/useInkColor';
+
+interface SwatchProps {
+  name: string;
+  color: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+interface Props {
+  value: string;
+  onChange: (inkColor: string) => void;
+}
+
+const PRESETS: [name: string, color: string][] = Object.entries(INK_COLORS);
+
+function Swatch({ name, color, isSelected, onPress }: SwatchProps): ReactNode {
+  const borderColor = useInkColor(color);
+  return (
+    <TouchableOpacity
+      accessibilityRole="radio"
+      aria-label={name}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.swatch, isSelected && { borderColor }]}
+    >
+      <View style={[styles.fill, { backgroundColor: color, borderColor }]} />
+    </TouchableOpacity>
+  );
+}
+
+export function InkColorPicker({ value, onChange }: Props): ReactNode {
+  const isPreset = PRESETS.some(([, color]) => color === value);
+  const swatches: typeof PRESETS = isPreset ? PRESETS : [['This ink’s colour', value], ...PRESETS];
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Ink colour"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.picker}
+      contentContainerStyle={styles.content}
+    >
+      {swatches.map(([name, color]) => (
+        <Swatch
+          key={name}
+          name={name}
+          color={color}
+          isSelected={color === value}
+          onPress={() => onChange(color)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { marginHorizontal: -SCREEN_MARGIN },
+  content: { paddingHorizontal: SCREEN_MARGIN - SPACING.xs, gap: SPACING.xs },
+  swatch: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    padding: 3,
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  fill: { flex: 1, borderRadius: RADII.pill, borderWidth: 1 },
+});
