@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+
+import { deleteCombo } from '../../actions/combos/comboThunks';
+import { IconButton } from '../../components/base/IconButton';
+import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { type Combo, getComboTitle } from '../../utils/domain/combo';
+import { useAppNavigation } from '../common/navigation';
+import { useOpenNewComboForm } from '../common/useOpenNewComboForm';
+import { useRunAction } from '../common/useRunAction';
+
+export function DetailHeader({ combo }: { combo: Combo }): ReactNode {
+  const navigation = useAppNavigation();
+  const runAction = useRunAction();
+  const openNewComboForm = useOpenNewComboForm();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  function confirmDelete(): void {
+    setIsConfirmingDelete(false);
+    void runAction(deleteCombo(combo.id), 'Couldn’t delete this combo. Please try again.');
+  }
+
+  return (
+    <ScreenHeader onBack={navigation.goBack}>
+      <IconButton
+        icon="content-duplicate"
+        label="Duplicate"
+        onPress={() => openNewComboForm(combo.id)}
+      />
+      <IconButton
+        icon="pencil-outline"
+        label="Edit"
+        onPress={() => navigation.navigate('ComboForm', { comboId: combo.id })}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        label="Delete combo"
+        onPress={() => setIsConfirmingDelete(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirmingDelete}
+        title="Delete this combo?"
+        message={`${getComboTitle(combo)} will be deleted, with its score history and notes. This can’t be undone.`}
+        confirmAction={{ label: 'Delete', onPress: confirmDelete }}
+        onDismiss={() => setIsConfirmingDelete(false)}
+      />
+    </ScreenHeader>
+  );
+}

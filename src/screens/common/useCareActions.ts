@@ -1,0 +1,49 @@
+import { useMemo } from 'react';
+
+import { putAwayCombo, refillCombo, updateCombo } from '../../actions/combos/comboThunks';
+import { selectToday } from '../../actions/device/deviceSlice';
+import type { AsyncAppThunk } from '../../actions/storeTypes';
+import { logUse, removeTodaysUse, restoreUsage } from '../../actions/usage/usageThunks';
+import { useShowToast } from '../../components/feedback/ToastProvider';
+import { type Combo, getComboTitle } from '../../utils/domain/combo';
+import { useAppSelector } from './storeHooks';
+import { useRunAction } from './useRunAction';
+
+type CareActions = Record<
+  'toggleUse' | 'refillPen' | 'putAwayPen',
+  (combo: Combo) => Promise<void>
+>;
+
+/** Returns the one-tap care actions, with stable references. Each offers Undo. */
+export function useCareActions(): CareActions {
+  const runAction = useRunAction();
+  const showToast = useShowToast();
+  const today = useAppSelector(selectToday);
+
+  return useMemo(() => {
+    function offerUndo(message: string, undoThunk: AsyncAppThunk<unknown>): void {
+      showToast(message, { label: 'Undo', onPress: () => runAction(undoThunk) });
+    }
+
+    async function changeFill(combo: Combo, thunk: AsyncAppThunk, status: string): Promise<void> {
+      if (!(await runAction(thunk))) return;
+      const { id, inkedOn, putAwayOn } = combo;
+      offerUndo(`${getComboTitle(combo)} is ${status}`, updateCombo(id, { inkedOn, putAwayOn }));
+    }
+
+    return {
+      async toggleUse(combo) {
+        const wasUsedToday = combo.lastUsedOn === today;
+        const result = await runAction(wasUsedToday ? removeTodaysUse(combo.id) : logUse(combo.id));
+        if (!result) return;
+        const title = getComboTitle(combo);
+        offerUndo(
+          wasUsedToday ? `Removed today’s use of ${title}` : `Wrote with ${title} today`,
+          restoreUsage(combo.id, result.value),
+        );
+      },
+      refillPen: (combo) => changeFill(combo, refillCombo(combo.id), 'freshly inked'),
+      putAwayPen: (combo) => changeFill(combo, putAwayCombo(combo.id), 'put away'),
+    };
+  }, [runAction, showToast, today]);
+}

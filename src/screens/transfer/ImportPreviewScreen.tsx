@@ -1,0 +1,60 @@
+import { type ReactNode, useEffect, useState } from 'react';
+
+import {
+  importPreviewClosed,
+  selectImportPreview,
+} from '../../actions/transfer/importPreviewSlice';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScreenList } from '../../components/layout/ScreenList';
+import { formatCount } from '../../utils/format/formatCount';
+import { DiscardGuard } from '../common/DiscardGuard';
+import type { ScreenProps } from '../common/navigation';
+import { useAppDispatch, useAppSelector } from '../common/storeHooks';
+import { ImportFooter } from './ImportFooter';
+import { ImportPreviewHeader } from './ImportPreviewHeader';
+import { ImportRowCard } from './ImportRowCard';
+import { SkippedRowsSection } from './SkippedRowsSection';
+import { TransferDone } from './TransferDone';
+
+export function ImportPreviewScreen({ navigation }: ScreenProps<'ImportPreview'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const { rows, hasCorrections } = useAppSelector(selectImportPreview);
+  const [importedCount, setImportedCount] = useState<number>();
+
+  useEffect(() => {
+    return () => void dispatch(importPreviewClosed());
+  }, [dispatch]);
+
+  if (importedCount !== undefined) {
+    return (
+      <TransferDone
+        title={`${formatCount(importedCount, 'combo')} imported`}
+        message="You can change any detail later by editing the combo."
+      />
+    );
+  }
+  return (
+    <ScreenFrame
+      header={<ScreenHeader isModal title="Check the import" onBack={navigation.goBack} />}
+      footer={rows.length > 0 && <ImportFooter onImported={setImportedCount} />}
+    >
+      <ScreenList
+        data={rows}
+        renderItem={({ item }) => <ImportRowCard {...item} />}
+        keyExtractor={(row) => String(row.draft.rowNumber)}
+        ListHeaderComponent={ImportPreviewHeader}
+        ListEmptyComponent={
+          <EmptyState
+            icon="file-check-outline"
+            title="Nothing new to import"
+            message="This file has no inked pen that isn’t in your collection already."
+          />
+        }
+        ListFooterComponent={SkippedRowsSection}
+      />
+      <DiscardGuard hasChanges={hasCorrections} />
+    </ScreenFrame>
+  );
+}
