@@ -4,6 +4,7 @@ import { alertsSlice } from './alerts/alertsSlice';
 import { combosSlice } from './combos/combosSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { launchSlice } from './launch/launchSlice';
+import { proSlice } from './pro/proSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { importPreviewSlice } from './transfer/importPreviewSlice';
 import { usageSlice } from './usage/usageSlice';
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices(
   deviceSlice,
   importPreviewSlice,
   launchSlice,
+  proSlice,
   settingsSlice,
   usageSlice,
   weatherSlice,

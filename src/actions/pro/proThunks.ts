@@ -2,6 +2,7 @@ import type { Entitlement, PurchaseOutcome } from '../../utils/services';
 import { selectIsPro, settingsChanged } from '../settings/settingsSlice';
 import { updateSettings } from '../settings/settingsThunks';
 import type { AsyncAppThunk } from '../storeTypes';
+import { purchaseSucceeded, selectPurchaseCount } from './proSlice';
 
 export type RestoreOutcome = Entitlement | 'failed';
 
@@ -24,7 +25,10 @@ export function buyPro(): AsyncAppThunk<PurchaseOutcome> {
   return async (dispatch, _getState, { billing, logError }) => {
     try {
       const outcome = await billing.buy();
-      if (outcome === 'success') await dispatch(applyEntitlement(true));
+      if (outcome === 'success') {
+        dispatch(purchaseSucceeded());
+        await dispatch(applyEntitlement(true));
+      }
       return outcome;
     } catch (error) {
       logError('billing.buy failed', error);
@@ -36,11 +40,14 @@ export function buyPro(): AsyncAppThunk<PurchaseOutcome> {
 /** Only a definite `notEntitled` clears `isPro`. */
 export function restorePurchases(): AsyncAppThunk<RestoreOutcome> {
   return async (dispatch, getState, { billing }) => {
-    // Read first, so that a slow `notEntitled` cannot revoke a purchase made in the meantime.
-    const wasPro = selectIsPro(getState());
+    const purchaseCount = selectPurchaseCount(getState());
     const outcome = await billing.restore().catch((): RestoreOutcome => 'failed');
+    if (outcome === 'failed') return outcome;
+    // A purchase that succeeded during the request is more recent than `outcome`.
+    if (selectPurchaseCount(getState()) > purchaseCount) return 'entitled';
+
     const isPro = outcome === 'entitled';
-    if (outcome !== 'failed' && isPro !== wasPro) await dispatch(applyEntitlement(isPro));
+    if (isPro !== selectIsPro(getState())) await dispatch(applyEntitlement(isPro));
     return outcome;
   };
 }

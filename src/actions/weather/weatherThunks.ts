@@ -7,6 +7,7 @@ import { readClock } from '../device/deviceThunks';
 import { selectIsOnboardingDone, selectSettings } from '../settings/settingsSlice';
 import type { AsyncAppThunk } from '../storeTypes';
 import {
+  selectIsWeatherLoading,
   selectSnapshot,
   selectWeatherCache,
   selectWeatherRequestId,
@@ -53,6 +54,7 @@ function storeWeatherCache(): AsyncAppThunk {
 export function refreshWeather(trigger: RefreshTrigger): AsyncAppThunk {
   return async (dispatch, getState, { logError, networkMonitor, weatherSource }) => {
     if (!selectIsOnboardingDone(getState())) return;
+    if (trigger === 'automatic' && selectIsWeatherLoading(getState())) return;
     const requestId = nanoid();
     dispatch(weatherRequested(requestId));
 
