@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import type { ColorName } from '../theme/colors';
 import { BUTTON_HEIGHT, SPACING } from '../theme/layout';
+import { useFontScale } from '../theme/useFontScale';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -41,11 +42,12 @@ export function ListRow({
   accessibilityLabel,
   onPress,
 }: ListRowProps): ReactNode {
+  const fontScale = useFontScale();
   const content = (
     <Row gap="md" style={styles.row}>
       {icon ? <Icon name={icon} color={color} /> : leading}
       <Row isFlexible style={styles.body}>
-        <Column accessible={!onPress} style={styles.text}>
+        <Column accessible={!onPress} style={[styles.text, { flexBasis: 88 * fontScale }]}>
           <AppText variant="bodyStrong" color={color}>
             {title}
           </AppText>
@@ -79,5 +81,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { minHeight: BUTTON_HEIGHT, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   body: { flexWrap: 'wrap', columnGap: SPACING.md },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 88, paddingVertical: SPACING.sm },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
 });

@@ -49,11 +49,16 @@ export function TrendChart({
   const knownValues = values.filter((value) => value !== undefined);
   const min = Math.min(...knownValues);
   const max = Math.max(...knownValues);
+  const missingIndexes = values.flatMap((value, index) => (value === undefined ? index : []));
+
+  function getX(index: number): number {
+    return ((index + 0.5) / values.length) * width;
+  }
+
   const points = values.flatMap((value, index) => {
     if (value === undefined) return [];
-    const x = ((index + 0.5) / values.length) * width;
     const y = LABEL_HEIGHT + (1 - getRangeFraction(value, min, max)) * PLOT_HEIGHT;
-    return { index, value, x, y };
+    return { index, value, x: getX(index), y };
   });
 
   const isDense = values.length > axisLabels.length;
@@ -75,6 +80,16 @@ export function TrendChart({
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <Svg width="100%" height={CHART_HEIGHT}>
+        {missingIndexes.map((index) => (
+          <Circle
+            key={index}
+            cx={getX(index)}
+            cy={LABEL_HEIGHT + PLOT_HEIGHT}
+            r={1.25}
+            fill={lineColor}
+            opacity={0.3}
+          />
+        ))}
         <Path
           d={buildLinePath(points)}
           fill="none"

@@ -3,31 +3,30 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { type Combo, getComboTitle } from '../../utils/domain/combo';
-import { formatComboSubtitle, formatSetup } from '../../utils/format/labels';
 import { getBadge } from '../../utils/scoring/getBadge';
 import { AppText } from '../base/AppText';
 import { Card } from '../base/Card';
 import { Chip } from '../base/Chip';
 import { Icon } from '../base/Icon';
 import { RowDivider } from '../base/RowDivider';
-import { Column, Row } from '../base/Stack';
-import { ScoreBadge } from '../score/ScoreBadge';
-import { ScoreRing } from '../score/ScoreRing';
-import { SPACING } from '../theme/layout';
+import { Row } from '../base/Stack';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/layout';
 import { useColors } from '../theme/useColors';
+import { useFontScale } from '../theme/useFontScale';
+import { ComboCardSummary, type ComboCardSummaryProps } from './ComboCardSummary';
 import { LogUseButton } from './LogUseButton';
 
 /** Every prop is a primitive or a stable reference, so that `memo` skips unchanged cards. */
-interface Props {
-  combo: Combo;
-  flow: number | undefined;
+interface Props extends ComboCardSummaryProps {
   tip: string;
   isRecommended: boolean;
   isUsedToday: boolean;
-  shouldAnimateOnMount: () => boolean;
   onOpen: (combo: Combo) => void;
   onToggleUse: (combo: Combo) => void;
 }
+
+/** With less room than this, the tip takes a line of its own. */
+const TIP_MIN_WIDTH = 150;
 
 function formatAccessibilityLabel({ combo, flow, tip, isRecommended }: Props): string {
   const name = `${getComboTitle(combo)} with ${combo.ink}`;
@@ -38,7 +37,11 @@ function formatAccessibilityLabel({ combo, flow, tip, isRecommended }: Props): s
 export const ComboCard = memo(function ComboCard(props: Props): ReactNode {
   const { combo, flow, tip, isRecommended, isUsedToday, shouldAnimateOnMount } = props;
   const colors = useColors();
-  const title = getComboTitle(combo);
+  const fontScale = useFontScale();
+
+  function openCombo(): void {
+    props.onOpen(combo);
+  }
 
   return (
     <View style={isRecommended && styles.recommended}>
@@ -46,46 +49,39 @@ export const ComboCard = memo(function ComboCard(props: Props): ReactNode {
         <TouchableRipple
           role="button"
           aria-label={formatAccessibilityLabel(props)}
-          onPress={() => props.onOpen(combo)}
+          onPress={openCombo}
+          style={isRecommended && styles.recommendedSummary}
         >
-          <Row gap="md" style={[styles.summary, isRecommended && styles.recommendedSummary]}>
-            <ScoreRing
-              size="medium"
-              flow={flow}
-              inkColor={combo.inkColor}
-              shouldAnimateOnMount={shouldAnimateOnMount}
-            />
-            <Column isFlexible>
-              <Row gap="sm" style={styles.titleRow}>
-                <AppText variant="subtitle" numberOfLines={2} style={styles.flexibleText}>
-                  {title}
-                </AppText>
-                {flow !== undefined && <ScoreBadge flow={flow} />}
-              </Row>
-              <AppText numberOfLines={1}>{formatComboSubtitle(combo)}</AppText>
-              <AppText variant="caption" color="textMuted" numberOfLines={1}>
-                {formatSetup(combo)}
-              </AppText>
-            </Column>
-          </Row>
+          <ComboCardSummary combo={combo} flow={flow} shouldAnimateOnMount={shouldAnimateOnMount} />
         </TouchableRipple>
         <RowDivider />
         <Row style={styles.footer}>
-          <Icon
-            name={flow === undefined ? 'timer-sand' : 'lightbulb-outline'}
-            size={16}
-            color="textMuted"
-          />
-          <AppText
+          {/* Screen readers skip the tip, because the label above includes it. */}
+          <TouchableRipple
             accessible={false}
-            variant="caption"
-            color="textMuted"
-            style={[styles.flexibleText, styles.tip]}
+            focusable={false}
+            onPress={openCombo}
+            style={{ flexGrow: 1, flexBasis: TIP_MIN_WIDTH * fontScale }}
           >
-            {tip}
-          </AppText>
+            <Row style={styles.tip}>
+              <Icon
+                name={flow === undefined ? 'timer-sand' : 'lightbulb-outline'}
+                size={16}
+                color="textMuted"
+              />
+              <AppText
+                accessible={false}
+                importantForAccessibility="no"
+                variant="caption"
+                color="textMuted"
+                style={styles.tipText}
+              >
+                {tip}
+              </AppText>
+            </Row>
+          </TouchableRipple>
           <LogUseButton
-            comboTitle={title}
+            comboTitle={getComboTitle(combo)}
             isUsedToday={isUsedToday}
             onPress={() => props.onToggleUse(combo)}
           />
@@ -101,13 +97,11 @@ export const ComboCard = memo(function ComboCard(props: Props): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  titleRow: { alignItems: 'flex-start' },
-  flexibleText: { flex: 1 },
-  footer: { paddingLeft: SPACING.lg },
-  tip: { paddingLeft: 6, paddingVertical: SPACING.xs },
+  footer: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  tip: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingLeft: SPACING.lg, paddingVertical: SPACING.sm },
+  tipText: { flex: 1 },
   recommended: { paddingTop: SPACING.sm },
-  recommendedSummary: { paddingTop: SPACING.lg },
+  recommendedSummary: { paddingTop: SPACING.xs },
   recommendation: {
     position: 'absolute',
     top: -SPACING.xs,

@@ -9,6 +9,7 @@ import { Icon, type IconName } from '../base/Icon';
 import { Row } from '../base/Stack';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/layout';
 import { useColors } from '../theme/useColors';
+import { useFontScale } from '../theme/useFontScale';
 import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
@@ -18,6 +19,9 @@ interface Props {
   action?: ButtonAction;
 }
 
+/** With less room than this for the message, the action moves below it. */
+const MESSAGE_MIN_WIDTH = 130;
+
 export function Banner({
   message,
   icon = 'alert-circle-outline',
@@ -25,6 +29,7 @@ export function Banner({
   action,
 }: Props): ReactNode {
   const colors = useColors();
+  const fontScale = useFontScale();
   useAnnouncement(message);
   return (
     <Row style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}>
@@ -33,7 +38,11 @@ export function Banner({
         role="alert"
         variant="caption"
         color={tone}
-        style={[styles.message, !action && styles.lastItem]}
+        style={[
+          styles.message,
+          { flexBasis: MESSAGE_MIN_WIDTH * Math.min(fontScale, 1.5) },
+          !action && styles.lastItem,
+        ]}
       >
         {message}
       </AppText>
@@ -54,12 +63,18 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADII.field, paddingLeft: SPACING.lg },
-  message: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.md },
+  banner: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: RADII.field,
+    paddingLeft: SPACING.lg,
+  },
+  message: { flexGrow: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.md },
   lastItem: { paddingRight: SPACING.lg },
   action: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: '45%',
     borderRadius: RADII.field,
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,

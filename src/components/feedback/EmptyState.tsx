@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../base/Icon';
 import { Column } from '../base/Stack';
 import { RADII, SPACING } from '../theme/layout';
 import { useColors } from '../theme/useColors';
+import { useIsCompact } from '../theme/useIsCompact';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -17,14 +18,14 @@ interface Props extends PropsWithChildren {
 
 export function EmptyState({ title, message, icon, children }: Props): ReactNode {
   const colors = useColors();
+  const isCompact = useIsCompact();
   return (
     <Column gap="sm" style={styles.container}>
-      {icon ? (
+      {!icon && !isCompact && <Illustration height={150} />}
+      {icon && (
         <View style={[styles.iconCircle, { backgroundColor: colors.accentContainer }]}>
           <Icon name={icon} size={34} color="accent" />
         </View>
-      ) : (
-        <Illustration height={150} />
       )}
       <AppText role="heading" variant="title" isCentered>
         {title}

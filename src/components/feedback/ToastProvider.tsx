@@ -6,7 +6,7 @@ import {
   useContext,
   useState,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import type { ButtonAction } from '../base/Button';
@@ -28,10 +28,11 @@ const ToastContext = createContext<ShowToast | undefined>(undefined);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast>();
-  const showToast = useCallback<ShowToast>(
-    (message, action) => setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action })),
-    [],
-  );
+  const showToast = useCallback<ShowToast>((message, action) => {
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
+    setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
+  }, []);
   useAnnouncement(toast?.message);
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
-import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../theme/typography';
+import { INPUT_TEXT_STYLE, MAX_FONT_SCALE } from '../theme/typography';
 import { useColors } from '../theme/useColors';
 
 export interface AppTextInputProps extends TextInputProps {
@@ -19,18 +19,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       {...inputProps}
-      style={[styles.input, { color: colors.text }, style]}
+      style={[INPUT_TEXT_STYLE, { color: colors.text }, style]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // A lineHeight would shift the text of a single-line input on iOS.
-  input: {
-    fontFamily: TEXT_VARIANTS.bodyLarge.fontFamily,
-    fontSize: TEXT_VARIANTS.bodyLarge.fontSize,
-    padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, TouchableOpacity, View } from 'react-native';
 
 import { INK_COLORS } from '../../utils/domain/inkColors';
@@ -19,6 +19,10 @@ interface Props {
 
 const PRESETS: [name: string, color: string][] = Object.entries(INK_COLORS);
 
+const SWATCH_PITCH = MIN_TOUCH_SIZE + SPACING.xs;
+/** The number of swatches that the narrowest phone shows without scrolling. */
+const VISIBLE_SWATCH_COUNT = 6;
+
 function Swatch({ name, color, isSelected, onPress }: SwatchProps): ReactNode {
   const borderColor = useInkColor(color);
   return (
@@ -35,8 +39,20 @@ function Swatch({ name, color, isSelected, onPress }: SwatchProps): ReactNode {
 }
 
 export function InkColorPicker({ value, onChange }: Props): ReactNode {
-  const isPreset = PRESETS.some(([, color]) => color === value);
-  const swatches: typeof PRESETS = isPreset ? PRESETS : [['This ink’s colour', value], ...PRESETS];
+  const scrollViewRef = useRef<ScrollView>(null);
+  // A catalog ink's own colour stays available after the user has tried a preset.
+  const [customColor, setCustomColor] = useState<string>();
+  if (value !== customColor && !PRESETS.some(([, color]) => color === value)) setCustomColor(value);
+
+  const swatches: typeof PRESETS = customColor
+    ? [['This ink’s colour', customColor], ...PRESETS]
+    : PRESETS;
+  const selectedIndex = swatches.findIndex(([, color]) => color === value);
+
+  useEffect(() => {
+    const hiddenSwatchCount = Math.max(0, selectedIndex + 1 - VISIBLE_SWATCH_COUNT);
+    scrollViewRef.current?.scrollTo({ x: hiddenSwatchCount * SWATCH_PITCH });
+  }, [selectedIndex]);
   return (
     <ScrollView
       horizontal

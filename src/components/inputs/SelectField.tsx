@@ -8,7 +8,7 @@ import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Column } from '../base/Stack';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/layout';
-import { TEXT_VARIANTS } from '../theme/typography';
+import { INPUT_TEXT_STYLE } from '../theme/typography';
 import { useColors } from '../theme/useColors';
 import { useFontScale } from '../theme/useFontScale';
 import { FieldValue } from './FieldValue';
@@ -33,11 +33,23 @@ interface Props<T> {
 const BORDER_WIDTH = 1;
 const TWO_LINE_OPTION_HEIGHT = 55;
 
-function computeMenuHeight(options: SelectOption<unknown>[], fontScale: number): number {
+/** The library's own limit for the menu, as a fraction of the window's height. */
+const MENU_MAX_FRACTION = 0.4;
+
+function computeMenuHeight(
+  options: SelectOption<unknown>[],
+  fontScale: number,
+  windowHeight: number,
+): number {
   const heights = options.map((option) =>
     option.description ? TWO_LINE_OPTION_HEIGHT : MIN_TOUCH_SIZE,
   );
-  return heights.reduce((sum, height) => sum + height * Math.max(1, fontScale), 2 * BORDER_WIDTH);
+  const scale = Math.max(1, fontScale);
+  const fullHeight = heights.reduce((sum, height) => sum + height * scale, 2 * BORDER_WIDTH);
+  const maxHeight = MENU_MAX_FRACTION * windowHeight;
+  if (fullHeight <= maxHeight) return fullHeight;
+  // Ending on half a row shows that the menu scrolls.
+  return (Math.round(maxHeight / MIN_TOUCH_SIZE) - 0.5) * MIN_TOUCH_SIZE;
 }
 
 function filterOptions<T>(options: SelectOption<T>[], query: string): SelectOption<T>[] {
@@ -56,11 +68,11 @@ export function SelectField<T>({ label, value, options, search, onChange }: Prop
   const matches = filterOptions(options, query);
   const valueText = options.find((option) => option.value === value)?.label ?? 'Choose';
 
-  // The library opens upwards when `height` does not fit below the field, and caps the menu at 40%
-  // of the window. A searchable menu is pinned to the top, where the keyboard cannot cover it.
+  // The library opens upwards when `height` does not fit below the field. A searchable menu is
+  // pinned to the top, where the keyboard cannot cover it.
   const menuPosition: ViewStyle = search
     ? { top: insets.top + BUTTON_HEIGHT, height: windowHeight }
-    : { height: computeMenuHeight(options, fontScale) };
+    : { height: computeMenuHeight(options, fontScale, windowHeight) };
 
   // The library copies the props of each root View below onto its own touchable.
   function renderButton(): ReactNode {
@@ -119,7 +131,7 @@ export function SelectField<T>({ label, value, options, search, onChange }: Prop
       searchPlaceHolder={search?.placeholder}
       searchPlaceHolderColor={colors.textMuted}
       searchInputTxtColor={colors.text}
-      searchInputTxtStyle={styles.searchText}
+      searchInputTxtStyle={INPUT_TEXT_STYLE}
       searchInputStyle={{
         backgroundColor: colors.surface,
         borderBottomColor: colors.divider,
@@ -139,9 +151,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
-  },
-  searchText: {
-    fontFamily: TEXT_VARIANTS.bodyLarge.fontFamily,
-    fontSize: TEXT_VARIANTS.bodyLarge.fontSize,
   },
 });

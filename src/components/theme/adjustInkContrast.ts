@@ -12,9 +12,10 @@ const MIN_CONTRAST_ON_DARK = 5;
 export function adjustInkContrast(inkColor: string, backgroundColor: string): string {
   const isOnDark = colord(backgroundColor).isDark();
   const minContrast = isOnDark ? MIN_CONTRAST_ON_DARK : MIN_CONTRAST_ON_LIGHT;
-  let color = colord(inkColor);
-  while (color.contrast(backgroundColor) < minContrast) {
-    color = isOnDark ? color.lighten(LIGHTNESS_STEP) : color.darken(LIGHTNESS_STEP);
+  const step = isOnDark ? LIGHTNESS_STEP : -LIGHTNESS_STEP;
+  let color = colord(inkColor).toHex();
+  while (colord(color).contrast(backgroundColor) < minContrast) {
+    color = colord(color).lighten(step).toHex();
   }
-  return color.toHex();
+  return color;
 }

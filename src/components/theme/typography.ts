@@ -22,6 +22,7 @@ export const TEXT_VARIANTS = {
   title: createTextStyle('Fraunces_600SemiBold', 22, 28),
   subtitle: createTextStyle('Fraunces_600SemiBold', 17, 22),
   headline: createTextStyle('Fraunces_400Regular', 22, 27),
+  headlineSmall: createTextStyle('Fraunces_400Regular', 17, 22),
   figure: createTextStyle('Fraunces_400Regular', 28, 34),
   figureLarge: createTextStyle('Fraunces_400Regular', 40, 48),
   bodyLarge: createTextStyle('Figtree_400Regular', 16, 22),
@@ -40,3 +41,15 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/**
+ * Has no lineHeight, which shifts the text of a single-line input on iOS, and no outline, because
+ * the enclosing field shows the focus.
+ */
+export const INPUT_TEXT_STYLE: TextStyle = {
+  fontFamily: TEXT_VARIANTS.bodyLarge.fontFamily,
+  fontSize: TEXT_VARIANTS.bodyLarge.fontSize,
+  padding: 0,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};

@@ -11,6 +11,8 @@ import { Column, Row } from '../base/Stack';
 import { SegmentedControl } from '../inputs/SegmentedControl';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/layout';
 import { useColors } from '../theme/useColors';
+import { useFontScale } from '../theme/useFontScale';
+import { useIsCompact } from '../theme/useIsCompact';
 import { WeatherReadings } from './WeatherReadings';
 
 interface Props {
@@ -32,6 +34,8 @@ const ENVIRONMENT_OPTIONS = [
 
 export function WeatherCard(props: Props): ReactNode {
   const colors = useColors();
+  const isCompact = useIsCompact();
+  const fontScale = useFontScale();
   const { airType, headline } = summarizeAir(props.conditions);
   return (
     <HeroCard airType={airType} style={styles.card}>
@@ -52,7 +56,7 @@ export function WeatherCard(props: Props): ReactNode {
           onPress={props.onRefresh}
           style={styles.refreshButton}
         >
-          <AppText variant="caption" color="onHeroMuted" style={styles.lastUpdated}>
+          <AppText variant="small" color="onHeroMuted" style={styles.lastUpdated}>
             {props.lastUpdatedText}
           </AppText>
           <Column style={styles.refreshIcon}>
@@ -65,9 +69,9 @@ export function WeatherCard(props: Props): ReactNode {
         </TouchableOpacity>
       </Row>
       <AppText
-        variant="headline"
+        variant={isCompact ? 'headlineSmall' : 'headline'}
         color="onHero"
-        maxFontSizeMultiplier={1.5}
+
         style={styles.headline}
       >
         {headline}
@@ -77,8 +81,8 @@ export function WeatherCard(props: Props): ReactNode {
         unit={props.unit}
         isEstimate={props.environment === 'indoors'}
       />
-      <Row>
-        <Column isFlexible>{props.attribution}</Column>
+      <Row style={styles.footer}>
+        <Column style={{ flexGrow: 1, flexBasis: 100 * fontScale }}>{props.attribution}</Column>
         <SegmentedControl
           isOnHero
           label="Where you write"
@@ -93,7 +97,8 @@ export function WeatherCard(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   // The touch targets in the first and last rows supply most of the vertical padding.
-  card: { paddingVertical: SPACING.xs },
+  card: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg },
+  footer: { flexWrap: 'wrap' },
   locationName: { flexGrow: 1, flexShrink: 1, minWidth: 56 },
   refreshButton: {
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import type { Conditions } from '../../utils/domain/weather';
 import { formatHumidity, formatTemperature } from '../../utils/format/measurements';
 import { AppText } from '../base/AppText';
 import { Column, Row } from '../base/Stack';
+import { useIsCompact } from '../theme/useIsCompact';
 
 interface Props {
   conditions: Conditions;
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function WeatherReadings({ conditions, unit, isEstimate }: Props): ReactNode {
+  const isCompact = useIsCompact();
   const readings = [
     {
       label: isEstimate ? 'Est. room' : 'Temperature',
@@ -26,10 +28,10 @@ export function WeatherReadings({ conditions, unit, isEstimate }: Props): ReactN
     },
   ];
   return (
-    <Row gap="xs" style={styles.readings}>
+    <Row gap="sm" style={styles.readings}>
       {readings.map(({ label, value }) => (
         <Column key={label} accessible aria-label={`${label} ${value}`} style={styles.reading}>
-          <AppText variant="figure" color="onHero" maxFontSizeMultiplier={1.4}>
+          <AppText variant={isCompact ? 'headline' : 'figure'} color="onHero">
             {value}
           </AppText>
           <AppText variant="caption" color="onHeroMuted">

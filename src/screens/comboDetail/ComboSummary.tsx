@@ -19,7 +19,7 @@ interface Props {
 export function ComboSummary({ combo, flow }: Props): ReactNode {
   const isCompact = useIsCompact();
   return (
-    <Row gap="lg">
+    <Row gap="lg" style={styles.summary}>
       <ScoreRing size={isCompact ? 'medium' : 'large'} flow={flow} inkColor={combo.inkColor} />
       <Column isFlexible>
         <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
@@ -41,4 +41,7 @@ export function ComboSummary({ combo, flow }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ badge: { marginTop: SPACING.sm } });
+const styles = StyleSheet.create({
+  summary: { alignItems: 'flex-start' },
+  badge: { marginTop: SPACING.sm },
+});

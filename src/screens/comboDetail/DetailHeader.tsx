@@ -23,7 +23,7 @@ export function DetailHeader({ combo }: { combo: Combo }): ReactNode {
   return (
     <ScreenHeader onBack={navigation.goBack}>
       <IconButton
-        icon="content-duplicate"
+        icon="content-copy"
         label="Duplicate"
         onPress={() => openNewComboForm(combo.id)}
       />

@@ -39,9 +39,15 @@ export function FillSection({ combo }: { combo: Combo }): ReactNode {
 
   const intervalDays = getCleaningIntervalDays(combo);
   const remainingDays = intervalDays - countDaysBetween(combo.inkedOn, today);
-  const intervalText = `Every ${formatCount(intervalDays, 'day')}`;
   return (
-    <Section title="This fill">
+    <Section
+      title="This fill"
+      footnote={
+        combo.cleaningIntervalDays
+          ? undefined
+          : 'The cleaning interval is a rule of thumb for this type of ink.'
+      }
+    >
       <ListCard>
         <ListRow
           icon="calendar-blank-outline"
@@ -53,9 +59,7 @@ export function FillSection({ combo }: { combo: Combo }): ReactNode {
         <ListRow
           icon="water-outline"
           title="Next clean"
-          description={
-            combo.cleaningIntervalDays ? intervalText : `${intervalText}, as a rule of thumb`
-          }
+          description={`Every ${formatCount(intervalDays, 'day')}`}
           value={remainingDays > 0 ? `In ${formatCount(remainingDays, 'day')}` : 'Due now'}
           indicator="chevron"
           onPress={() => navigation.navigate('ComboForm', { comboId: combo.id })}

@@ -50,7 +50,7 @@ export function OptionalFields({ form, scroller }: Props): ReactNode {
           <TextField
             {...getTextFieldProps(form, 'cleaningIntervalDays')}
             label="Clean every (days)"
-            placeholder={`${DEFAULT_CLEANING_INTERVAL_DAYS[form.values.inkType]}, as a rule`}
+            placeholder={`Usually ${DEFAULT_CLEANING_INTERVAL_DAYS[form.values.inkType]}`}
             inputMode="numeric"
             onFocus={() => scroller.recordFocus('cleaningIntervalDays')}
           />

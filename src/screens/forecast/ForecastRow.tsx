@@ -68,7 +68,7 @@ export function ForecastRow({ entry: { date, day }, isToday, inkColor, scale }: 
                 {formatHumidity(day.conditions.rhPct)}
               </AppText>
             </Row>
-            <Row gap="xs" style={[styles.flexible, { flexBasis: 90 * fontScale }]}>
+            <Row gap="xs" style={[styles.flexible, { flexBasis: 110 * fontScale }]}>
               <AppText
                 variant="caption"
                 color="textMuted"

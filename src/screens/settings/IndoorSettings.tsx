@@ -49,7 +49,7 @@ export function IndoorSettings(): ReactNode {
           }
         />
         <SwitchRow
-          icon="air-conditioner"
+          icon="snowflake"
           title="Air conditioning"
           isOn={hasAirConditioning}
           onChange={(isOn) => runAction(updateSettings({ hasAirConditioning: isOn }))}

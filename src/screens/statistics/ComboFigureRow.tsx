@@ -12,9 +12,10 @@ interface Props {
   combo: Combo;
   label: string;
   figure: string | number;
+  remark?: string;
 }
 
-export function ComboFigureRow({ combo, label, figure }: Props): ReactNode {
+export function ComboFigureRow({ combo, label, figure, remark }: Props): ReactNode {
   const navigation = useAppNavigation();
   const isCompact = useIsCompact();
   const title = getComboTitle(combo);
@@ -22,8 +23,8 @@ export function ComboFigureRow({ combo, label, figure }: Props): ReactNode {
     <ListRow
       leading={<InkDrop inkColor={combo.inkColor} />}
       title={title}
-      description={isCompact ? label : undefined}
-      accessibilityLabel={`${title}: ${label} ${figure}`}
+      description={[isCompact && label, remark].filter(Boolean).join(' · ')}
+      accessibilityLabel={[`${title}: ${label} ${figure}`, remark].filter(Boolean).join(', ')}
       trailing={
         <Row gap="sm">
           {!isCompact && (

@@ -14,20 +14,26 @@ import { BestComboCard } from './BestComboCard';
 import { ComboFigureRow } from './ComboFigureRow';
 
 export function StatisticsSections({ statistics }: { statistics: Statistics }): ReactNode {
-  const { averages, mostUsed, leastUsed, inkTypeCounts, nibCounts } = statistics;
+  const { averages, best, mostUsed, leastUsed, inkTypeCounts, nibCounts } = statistics;
   return (
     <>
       <BestComboCard statistics={statistics} />
-      {averages.length > 0 && (
-        <Section title="Biggest risk for each combo">
+      {best && (
+        <Section
+          title="Biggest risk for each combo"
+          footnote={`Averaged over ${formatCount(best.dayCount, 'day')}, unless noted.`}
+        >
           <PagedListCard
             items={averages}
-            renderItem={({ combo, worstAxis, worstAxisMean }) => (
+            renderItem={({ combo, dayCount, worstAxis, worstAxisMean }) => (
               <ComboFigureRow
                 key={combo.id}
                 combo={combo}
                 label={RISK_AXIS_LABELS[worstAxis]}
                 figure={worstAxisMean}
+                remark={
+                  dayCount === best.dayCount ? undefined : `Over ${formatCount(dayCount, 'day')}`
+                }
               />
             )}
           />

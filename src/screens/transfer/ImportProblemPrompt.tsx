@@ -9,6 +9,7 @@ import { Icon } from '../../components/base/Icon';
 import { Column, Row } from '../../components/base/Stack';
 import { ChoiceChip } from '../../components/inputs/ChoiceChip';
 import { SPACING } from '../../components/theme/layout';
+import { useIsCompact } from '../../components/theme/useIsCompact';
 import { type ComboDraft, NIB_SIZES } from '../../utils/domain/combo';
 import { formatImportProblem } from '../../utils/format/formatImportProblem';
 import type { ImportProblem } from '../../utils/transfer/importDraft';
@@ -23,6 +24,7 @@ interface Props {
 export function ImportProblemPrompt({ rowNumber, problem, onEdit }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const locale = useAppSelector(selectLocale);
+  const isCompact = useIsCompact();
   const today = useAppSelector(selectToday);
 
   function correctRow(changes: Partial<ComboDraft>): void {
@@ -40,12 +42,9 @@ export function ImportProblemPrompt({ rowNumber, problem, onEdit }: Props): Reac
       {problem.kind === 'unknownNib' && (
         <Row role="radiogroup" gap="xs" style={styles.nibs}>
           {NIB_SIZES.map((nib) => (
-            <ChoiceChip
-              key={nib}
-              label={nib}
-              isSelected={false}
-              onPress={() => correctRow({ nib })}
-            />
+            <Column key={nib} style={[styles.nib, isCompact && styles.compactNib]}>
+              <ChoiceChip label={nib} isSelected={false} onPress={() => correctRow({ nib })} />
+            </Column>
           ))}
         </Row>
       )}
@@ -67,4 +66,6 @@ const styles = StyleSheet.create({
   prompt: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   message: { flex: 1 },
   nibs: { flexWrap: 'wrap' },
+  nib: { flexGrow: 1 },
+  compactNib: { minWidth: '30%' },
 });

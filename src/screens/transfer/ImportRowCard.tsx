@@ -63,13 +63,15 @@ export const ImportRowCard = memo(function ImportRowCard({
           <Row gap="md">
             <Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} />
             <Column isFlexible>
-              <Row gap="xs">
-                <AppText variant="subtitle" numberOfLines={3} style={styles.title}>
-                  {title}
-                </AppText>
+              <AppText variant="subtitle" numberOfLines={3}>
+                {title}
+              </AppText>
+              <Row style={styles.ink}>
                 <InkDrop inkColor={draft.inkColor} />
+                <AppText numberOfLines={3} style={styles.inkName}>
+                  {formatComboSubtitle(draft)}
+                </AppText>
               </Row>
-              <AppText numberOfLines={3}>{formatComboSubtitle(draft)}</AppText>
               <AppText variant="caption" color="textMuted">
                 {details.join('\n')}
               </AppText>
@@ -98,5 +100,6 @@ export const ImportRowCard = memo(function ImportRowCard({
 const styles = StyleSheet.create({
   summary: { paddingRight: SPACING.xs },
   checkbox: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
-  title: { flexShrink: 1 },
+  ink: { marginLeft: -SPACING.xs },
+  inkName: { flex: 1 },
 });

@@ -85,7 +85,7 @@ export function TransferScreen({ navigation }: ScreenProps<'Transfer'>): ReactNo
           </AppText>
         </Column>
       </HeroCard>
-      <Section title="Bring in">
+      <Section title="Import">
         <ListCard>
           <ListRow
             icon="file-table-outline"
@@ -104,7 +104,7 @@ export function TransferScreen({ navigation }: ScreenProps<'Transfer'>): ReactNo
         </ListCard>
       </Section>
       {comboCount > 0 && (
-        <Section title="Take out">
+        <Section title="Export">
           <ListCard>
             <ListRow
               icon="content-save-outline"
