@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const importSort = require('eslint-plugin-simple-import-sort');
 
 const IMPORT_ZONES = [
   { target: './src', from: ['./dev', './test'] },
@@ -16,6 +17,10 @@ const IMPORT_ZONES = [
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.reassure', 'coverage', 'screenshots', 'test-results']),
   expoConfig,
+  {
+    plugins: { 'simple-import-sort': importSort },
+    rules: { 'simple-import-sort/imports': 'error', curly: ['error', 'multi-line'] },
+  },
   {
     files: ['index.ts', '{src,dev}/**/*.{ts,tsx}'],
     rules: {

@@ -28,7 +28,8 @@ export default defineConfig({
     { name: 'small', testDir: 'test/screenshots', use: { viewport: SMALL_PHONE_VIEWPORT } },
   ],
   webServer: {
-    command: `npm run dev -- --port ${PORT}`,
+    // In development mode, React DOM logs an error for an attribute that react-native-svg sets.
+    command: `npm run dev -- --no-dev --port ${PORT}`,
     port: PORT,
     reuseExistingServer: !process.env.CI,
   },

@@ -7,13 +7,12 @@ import { ListCard } from '../components/base/ListCard';
 import { ListRow } from '../components/base/ListRow';
 import { Column } from '../components/base/Stack';
 import { Screen } from '../components/layout/Screen';
-import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { Disclaimer } from '../components/score/Disclaimer';
 import { ScoreBadge } from '../components/score/ScoreBadge';
 import { FLOWS_WELL_MIN_SCORE, OKAY_MIN_SCORE } from '../utils/scoring/constants';
 import { AIR_CONDITIONED_MAX_RH_PCT } from '../utils/scoring/estimateIndoorConditions';
 import { ExternalLink } from './common/ExternalLink';
-import type { ScreenProps } from './common/navigation';
+import { NavigationHeader } from './common/NavigationHeader';
 import { WeatherAttribution } from './common/WeatherAttribution';
 
 const BADGE_RANGES = [
@@ -45,9 +44,9 @@ const TOPICS = [
   },
 ];
 
-export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
+export function AboutScreen(): ReactNode {
   return (
-    <Screen header={<ScreenHeader title="About the scores" onBack={navigation.goBack} />}>
+    <Screen header={<NavigationHeader title="About the scores" />}>
       <HeroCard airType="mild">
         <Column gap="sm">
           <AppText role="heading" variant="headline" color="onHero">

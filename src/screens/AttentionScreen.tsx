@@ -11,7 +11,6 @@ import { Column } from '../components/base/Stack';
 import { InkDrop } from '../components/combo/InkDrop';
 import { EmptyState } from '../components/feedback/EmptyState';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
-import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { ScreenList } from '../components/layout/ScreenList';
 import { SPACING } from '../components/theme/layout';
 import type { AttentionItem } from '../utils/domain/attention';
@@ -19,6 +18,7 @@ import { getComboTitle } from '../utils/domain/combo';
 import { formatAttentionReason } from '../utils/format/formatAttentionReason';
 import { formatComboSubtitle } from '../utils/format/labels';
 import type { ScreenProps } from './common/navigation';
+import { NavigationHeader } from './common/NavigationHeader';
 import { useAppSelector } from './common/storeHooks';
 import { useCareActions } from './common/useCareActions';
 
@@ -69,7 +69,7 @@ export function AttentionScreen({ navigation }: ScreenProps<'Attention'>): React
   }
 
   return (
-    <ScreenFrame header={<ScreenHeader title="Needs attention" onBack={navigation.goBack} />}>
+    <ScreenFrame header={<NavigationHeader title="Needs attention" />}>
       <ScreenList
         data={items}
         renderItem={renderItem}

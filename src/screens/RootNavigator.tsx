@@ -51,8 +51,9 @@ export function RootNavigator(): ReactNode {
 
   useEffect(() => {
     function openToday(): void {
-      if (navigation.isReady() && navigation.canGoBack())
+      if (navigation.isReady() && navigation.canGoBack()) {
         navigation.dispatch(StackActions.popToTop());
+      }
     }
     return dispatch(subscribeToAlertTaps(openToday));
   }, [dispatch, navigation]);

@@ -30,7 +30,7 @@ export const selectScoredCombos = createSelector(
 );
 
 /** `undefined` without Pro or without weather. */
-export const selectRankedCombos = createSelector(
+const selectRankedCombos = createSelector(
   [selectScoredCombos, selectIsPro],
   (scoredCombos, isPro) => (scoredCombos && isPro ? rankCombos(scoredCombos) : undefined),
 );

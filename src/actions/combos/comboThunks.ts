@@ -14,8 +14,9 @@ export function addCombos(drafts: readonly ComboDraft[]): AsyncAppThunk {
   return (dispatch, getState, { device, enqueueStorageTask, generateId }) =>
     enqueueStorageTask(async () => {
       const state = getState();
-      if (drafts.length > selectAvailableSlotCount(state))
+      if (drafts.length > selectAvailableSlotCount(state)) {
         throw new ProRequiredError('unlimitedCombos');
+      }
       if (drafts.some((draft) => draft.paperBrandId)) assertPro(selectIsPro(state), 'brandPapers');
       assertStorageCapacity(selectCombos(state).length + drafts.length);
 

@@ -28,9 +28,9 @@ export function recordTodaysScores(): AsyncAppThunk {
       const scoredCombos = selectScoredCombos(state) ?? [];
       if (scoredCombos.length === 0) return;
       const scores = buildDailyScores(scoredCombos);
-      // Only a combo that was put away today has a record that `scores` lacks. Otherwise nothing
-      // needs to be read, which keeps history out of the launch.
-      if (selectCombos(state).some((combo) => combo.putAwayOn === today)) {
+      // Only a combo put away on or after `today` can have a record that `scores` lacks. Otherwise
+      // `scores` supersedes the whole value without a read, which keeps history out of the launch.
+      if (selectCombos(state).some((combo) => combo.putAwayOn && combo.putAwayOn >= today)) {
         await mergeHistory(storage, { [today]: scores });
       } else {
         await writeValue(storage, getScoresKey(today), scores);

@@ -1,6 +1,6 @@
 import { createDefaultSettings } from '../../utils/domain/settings';
 import { COMBOS_KEY, SETTINGS_KEY, WEATHER_KEY } from '../../utils/storage/storageKeys';
-import { readValue } from '../../utils/storage/storedValues';
+import { readEntries, validateEntry } from '../../utils/storage/storedValues';
 import {
   validateCombos,
   validateSettings,
@@ -13,11 +13,11 @@ import type { AsyncAppThunk } from '../storeTypes';
 /** Loads combos, settings and cached weather into the store. Call it inside a storage task. */
 export function loadStoredData(): AsyncAppThunk {
   return async (dispatch, getState, { storage }) => {
-    const [combos, settings, weatherCache] = await Promise.all([
-      readValue(storage, COMBOS_KEY, validateCombos),
-      readValue(storage, SETTINGS_KEY, validateSettings),
-      readValue(storage, WEATHER_KEY, validateWeatherCache),
-    ]);
+    const keys = [COMBOS_KEY, SETTINGS_KEY, WEATHER_KEY];
+    const [combosEntry, settingsEntry, weatherEntry] = await readEntries(storage, keys);
+    const combos = await validateEntry(storage, combosEntry, validateCombos);
+    const settings = await validateEntry(storage, settingsEntry, validateSettings);
+    const weatherCache = await validateEntry(storage, weatherEntry, validateWeatherCache);
     const defaultSettings = createDefaultSettings(selectLocale(getState()).temperatureUnit);
     dispatch(
       storedDataLoaded({

@@ -1,5 +1,5 @@
 import type { Entitlement, PurchaseOutcome } from '../../utils/services';
-import { selectIsPro, settingsChanged } from '../settings/settingsSlice';
+import { selectIsOnboardingDone, selectIsPro, settingsChanged } from '../settings/settingsSlice';
 import { updateSettings } from '../settings/settingsThunks';
 import type { AsyncAppThunk } from '../storeTypes';
 import { purchaseSucceeded, selectPurchaseCount } from './proSlice';
@@ -8,8 +8,10 @@ export type RestoreOutcome = Entitlement | 'failed';
 
 /** Applies `isPro` even if the write fails, because the next launch reads the entitlement again. */
 function applyEntitlement(isPro: boolean): AsyncAppThunk {
-  return async (dispatch, _getState, { logError }) => {
+  return async (dispatch, getState, { logError }) => {
     dispatch(settingsChanged({ isPro }));
+    // Storage stays empty after "Delete all data". Completing onboarding writes the settings.
+    if (!selectIsOnboardingDone(getState())) return;
     await dispatch(updateSettings({})).catch((error: unknown) =>
       logError(`Writing isPro ${isPro} failed`, error),
     );

@@ -5,6 +5,7 @@ import {
 } from '../../utils/storage/scoreHistoryStorage';
 import { assertStorageCapacity } from '../../utils/storage/storageCapacity';
 import { readUsage, writeUsage } from '../../utils/storage/usageStorage';
+import type { Validated } from '../../utils/storage/validators';
 import { assignNewComboIds } from '../../utils/transfer/assignNewComboIds';
 import type { Backup } from '../../utils/transfer/backup';
 import { formatBackup } from '../../utils/transfer/formatBackup';
@@ -14,32 +15,42 @@ import { checkAlertPermission } from '../alerts/alertThunks';
 import { commitCombos } from '../combos/comboCommits';
 import { selectCombos } from '../combos/combosSlice';
 import { removeOrphanedRecords } from '../combos/comboThunks';
+import { selectToday } from '../device/deviceSlice';
 import { readClock } from '../device/deviceThunks';
 import { selectSettings } from '../settings/settingsSlice';
 import { updateSettings } from '../settings/settingsThunks';
 import type { AsyncAppThunk } from '../storeTypes';
 
-export function shareBackup(): AsyncAppThunk {
-  return async (dispatch, getState, { enqueueStorageTask, fileTransfer, storage }) => {
-    const { today, timestamp } = dispatch(readClock());
-    const backup = await enqueueStorageTask(async (): Promise<Backup> => {
+function readBackup(): AsyncAppThunk<Validated<Backup>> {
+  return (dispatch, getState, { enqueueStorageTask, storage }) =>
+    enqueueStorageTask(async () => {
       const combos = selectCombos(getState());
       const comboIds = combos.map((combo) => combo.id);
       const history = await readHistory(storage, await listHistoryDates(storage));
       const usage = await readUsage(storage, comboIds);
       return {
-        createdAt: timestamp,
-        combos,
-        history: history.value,
-        usage: usage.value,
-        preferences: selectSettings(getState()),
+        value: {
+          createdAt: dispatch(readClock()).timestamp,
+          combos,
+          history: history.value,
+          usage: usage.value,
+          preferences: selectSettings(getState()),
+        },
+        isCorrupt: history.isCorrupt || usage.isCorrupt,
       };
     });
+}
+
+/** `isComplete` is false when the backup omits corrupt records. */
+export function shareBackup(): AsyncAppThunk<{ isComplete: boolean }> {
+  return async (dispatch, getState, { fileTransfer }) => {
+    const { value: backup, isCorrupt } = await dispatch(readBackup());
     await fileTransfer.shareFile({
-      name: `inkvane-backup-${today}.json`,
+      name: `inkvane-backup-${selectToday(getState())}.json`,
       mimeType: 'application/json',
       text: formatBackup(backup),
     });
+    return { isComplete: !isCorrupt };
   };
 }
 

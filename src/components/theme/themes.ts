@@ -1,5 +1,5 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 import { TEXT_VARIANTS } from './typography';
@@ -8,13 +8,16 @@ export function getColors(isDark: boolean): Colors {
   return isDark ? DARK_COLORS : LIGHT_COLORS;
 }
 
-/** Sets every Material colour, so that none of react-native-paper's defaults can show. */
-export function createPaperTheme(isDark: boolean): MD3Theme {
+/**
+ * Sets every Material colour, so that none of react-native-paper's defaults can show. PaperProvider
+ * fills in the other fields. Importing MD3LightTheme would add the whole library to the bundle.
+ */
+export function createPaperTheme(isDark: boolean): Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> {
   const colors = getColors(isDark);
   const inverseColors = getColors(!isDark);
   const { surface } = colors;
   return {
-    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: TEXT_VARIANTS.body.fontFamily, fontWeight: '400', letterSpacing: 0 },
     }),

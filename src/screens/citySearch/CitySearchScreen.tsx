@@ -7,35 +7,36 @@ import { ListCard } from '../../components/base/ListCard';
 import { ListRow } from '../../components/base/ListRow';
 import { SearchField } from '../../components/inputs/SearchField';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import type { City } from '../../utils/domain/weather';
 import { LocationRefusalBanner } from '../common/LocationRefusalBanner';
-import type { ScreenProps } from '../common/navigation';
+import { NavigationHeader } from '../common/NavigationHeader';
 import { useAppSelector } from '../common/storeHooks';
+import { useCloseScreen } from '../common/useCloseScreen';
 import { useDeviceLocationRequest } from '../common/useDeviceLocationRequest';
 import { useRunAction } from '../common/useRunAction';
 import { CityResults } from './CityResults';
 import { useCitySearch } from './useCitySearch';
 
-export function CitySearchScreen({ navigation }: ScreenProps<'CitySearch'>): ReactNode {
+export function CitySearchScreen(): ReactNode {
   const runAction = useRunAction();
+  const closeScreen = useCloseScreen();
   const { onboardingDone } = useAppSelector(selectSettings);
   const [query, setQuery] = useState('');
   const search = useCitySearch(query);
 
   /** During onboarding, the navigator replaces this screen with Today by itself. */
-  function closeScreen(): void {
-    if (onboardingDone && navigation.isFocused()) navigation.goBack();
+  function finishSelection(): void {
+    if (onboardingDone) closeScreen();
   }
 
   async function selectCity(city: City): Promise<void> {
-    if (await runAction(chooseCity(city))) closeScreen();
+    if (await runAction(chooseCity(city))) finishSelection();
   }
 
-  const { isLocating, refusal, requestLocation } = useDeviceLocationRequest(closeScreen);
+  const { isLocating, refusal, requestLocation } = useDeviceLocationRequest(finishSelection);
 
   return (
-    <Screen header={<ScreenHeader title="Location" onBack={navigation.goBack} />}>
+    <Screen header={<NavigationHeader title="Location" />}>
       <SearchField label="Search for a city" value={query} onChangeText={setQuery} />
       {search.status === 'idle' ? (
         <>

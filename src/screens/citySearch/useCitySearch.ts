@@ -27,8 +27,9 @@ export function useCitySearch(query: string): CitySearch {
     let isSuperseded = false;
     const timeout = setTimeout(async () => {
       const cities = await dispatch(searchCities(name)).catch(() => undefined);
-      if (!isSuperseded)
+      if (!isSuperseded) {
         setResult({ name, status: cities ? 'succeeded' : 'failed', cities: cities ?? [] });
+      }
     }, DEBOUNCE_MS);
     return () => {
       isSuperseded = true;

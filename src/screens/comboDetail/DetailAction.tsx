@@ -12,8 +12,9 @@ export function DetailAction({ combo }: { combo: Combo }): ReactNode {
   const isPro = useAppSelector(selectIsPro);
   const { refillPen } = useCareActions();
 
-  if (!isInked(combo))
+  if (!isInked(combo)) {
     return <Button icon="water-plus-outline" label="Ink again" onPress={() => refillPen(combo)} />;
+  }
   if (isPro) {
     return (
       <Button

@@ -3,25 +3,28 @@ import { type ReactNode, useState } from 'react';
 import { deleteCombo } from '../../actions/combos/comboThunks';
 import { IconButton } from '../../components/base/IconButton';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useShowToast } from '../../components/feedback/ToastProvider';
 import { type Combo, getComboTitle } from '../../utils/domain/combo';
 import { useAppNavigation } from '../common/navigation';
+import { NavigationHeader } from '../common/NavigationHeader';
 import { useOpenNewComboForm } from '../common/useOpenNewComboForm';
 import { useRunAction } from '../common/useRunAction';
 
 export function DetailHeader({ combo }: { combo: Combo }): ReactNode {
   const navigation = useAppNavigation();
   const runAction = useRunAction();
+  const showToast = useShowToast();
   const openNewComboForm = useOpenNewComboForm();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
-  function confirmDelete(): void {
+  async function confirmDelete(): Promise<void> {
     setIsConfirmingDelete(false);
-    void runAction(deleteCombo(combo.id), 'Couldn’t delete this combo. Please try again.');
+    const failureMessage = 'Couldn’t delete this combo. Please try again.';
+    if (await runAction(deleteCombo(combo.id), failureMessage)) showToast('Combo deleted');
   }
 
   return (
-    <ScreenHeader onBack={navigation.goBack}>
+    <NavigationHeader>
       <IconButton
         icon="content-copy"
         label="Duplicate"
@@ -44,6 +47,6 @@ export function DetailHeader({ combo }: { combo: Combo }): ReactNode {
         confirmAction={{ label: 'Delete', onPress: confirmDelete }}
         onDismiss={() => setIsConfirmingDelete(false)}
       />
-    </ScreenHeader>
+    </NavigationHeader>
   );
 }

@@ -8,7 +8,6 @@ import { SetupFields } from '../../components/combo/SetupFields';
 import { Banner } from '../../components/feedback/Banner';
 import { InkColorPicker } from '../../components/inputs/InkColorPicker';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useIsKeyboardVisible } from '../../components/layout/useIsKeyboardVisible';
 import { useScrollToFocusedField } from '../../components/layout/useScrollToFocusedField';
 import { useIsCompact } from '../../components/theme/useIsCompact';
@@ -24,6 +23,7 @@ import { ProRequiredError } from '../../utils/domain/proRules';
 import { DiscardGuard } from '../common/DiscardGuard';
 import { formatSaveError } from '../common/formatSaveError';
 import { useAppNavigation } from '../common/navigation';
+import { NavigationHeader } from '../common/NavigationHeader';
 import { useAppSelector } from '../common/storeHooks';
 import { useExclusiveTask } from '../common/useExclusiveTask';
 import { NameFields } from './NameFields';
@@ -79,9 +79,9 @@ export function ComboForm({
     try {
       await form.submitForm();
     } catch (error) {
-      if (error instanceof ProRequiredError)
+      if (error instanceof ProRequiredError) {
         navigation.navigate('Upgrade', { feature: error.feature });
-      else setSubmitError(formatSaveError(error));
+      } else setSubmitError(formatSaveError(error));
     }
   }
 
@@ -94,7 +94,7 @@ export function ComboForm({
   const isPreviewInFooter = !isKeyboardVisible && !isCompact;
   return (
     <Screen
-      header={<ScreenHeader isModal title={title} onBack={navigation.goBack} />}
+      header={<NavigationHeader isModal title={title} />}
       scrollViewProps={scroller.scrollViewProps}
       footer={
         <>

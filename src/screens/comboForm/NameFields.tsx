@@ -30,7 +30,7 @@ export function NameFields({ form, scroller, userChoices }: Props): ReactNode {
   const combos = useAppSelector(selectCombos);
   const inkInputRef = useRef<TextInput>(null);
   const [suggestedField, setSuggestedField] = useState<NameField>();
-  const { values } = form;
+  const { values, initialValues } = form;
 
   const { suggestPens, suggestInks } = useMemo(() => {
     const newestFirst = [...combos].reverse();
@@ -68,9 +68,11 @@ export function NameFields({ form, scroller, userChoices }: Props): ReactNode {
     inkInputRef.current?.focus();
   }
 
-  function selectInk({ name, inkType, wetness, inkColor }: InkSuggestion): void {
+  function selectInk(ink: InkSuggestion): void {
     setSuggestedField(undefined);
-    void form.setValues({ ...values, ink: name, inkType, wetness, inkColor, ...userChoices });
+    // The attributes that a combo already has for this ink are the user's too.
+    const { inkType, wetness, inkColor } = ink.name === initialValues.ink ? initialValues : ink;
+    void form.setValues({ ...values, ink: ink.name, inkType, wetness, inkColor, ...userChoices });
     Keyboard.dismiss();
   }
 
@@ -81,7 +83,7 @@ export function NameFields({ form, scroller, userChoices }: Props): ReactNode {
           {...getNameFieldProps('pen')}
           label="Pen"
           placeholder="Brand and model"
-          autoFocus={form.initialValues.pen === ''}
+          autoFocus={initialValues.pen === ''}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => inkInputRef.current?.focus()}

@@ -5,7 +5,7 @@ import { selectToday } from '../../actions/device/deviceSlice';
 import type { AsyncAppThunk } from '../../actions/storeTypes';
 import { logUse, removeTodaysUse, restoreUsage } from '../../actions/usage/usageThunks';
 import { useShowToast } from '../../components/feedback/ToastProvider';
-import { type Combo, getComboTitle } from '../../utils/domain/combo';
+import { type Combo, getComboTitle, isInked } from '../../utils/domain/combo';
 import { useAppSelector } from './storeHooks';
 import { useRunAction } from './useRunAction';
 
@@ -42,7 +42,11 @@ export function useCareActions(): CareActions {
           restoreUsage(combo.id, result.value),
         );
       },
-      refillPen: (combo) => changeFill(combo, refillCombo(combo.id), 'freshly inked'),
+      async refillPen(combo) {
+        // A repeated tap must not replace the Undo that holds the previous date.
+        if (isInked(combo) && combo.inkedOn === today) return;
+        await changeFill(combo, refillCombo(combo.id), 'freshly inked');
+      },
       putAwayPen: (combo) => changeFill(combo, putAwayCombo(combo.id), 'put away'),
     };
   }, [runAction, showToast, today]);

@@ -7,20 +7,19 @@ import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { STATISTICS_DAY_COUNT } from '../../utils/domain/computeStatistics';
 import { formatCount } from '../../utils/format/formatCount';
-import type { ScreenProps } from '../common/navigation';
+import { NavigationHeader } from '../common/NavigationHeader';
 import { useAppSelector } from '../common/storeHooks';
 import { useOpenNewComboForm } from '../common/useOpenNewComboForm';
 import { StatisticsSections } from './StatisticsSections';
 import { useStatistics } from './useStatistics';
 
-export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>): ReactNode {
+export function StatisticsScreen(): ReactNode {
   const comboCount = useAppSelector((state) => selectCombos(state).length);
   const openNewComboForm = useOpenNewComboForm();
   const [state, reloadStatistics] = useStatistics();
-  const header = <ScreenHeader title="Statistics" onBack={navigation.goBack} />;
+  const header = <NavigationHeader title="Statistics" />;
 
   if (comboCount === 0) {
     return (

@@ -6,8 +6,8 @@ import { Column } from '../../components/base/Stack';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SPACING } from '../../components/theme/layout';
 import { useAppSelector } from '../common/storeHooks';
-import { AttentionRow } from './AttentionRow';
 import { WeatherBanner } from '../common/WeatherBanner';
+import { AttentionRow } from './AttentionRow';
 import { WeatherSummary } from './WeatherSummary';
 
 export function TodayListHeader(): ReactNode {

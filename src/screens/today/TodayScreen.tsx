@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import { subscribeToAlertTaps } from '../../actions/alerts/alertThunks';
 import { selectCombos } from '../../actions/combos/combosSlice';
 import { refreshWeather } from '../../actions/weather/weatherThunks';
 import { Button } from '../../components/base/Button';
@@ -27,6 +28,9 @@ export function TodayScreen(): ReactNode {
   const hasCombos = useAppSelector((state) => selectCombos(state).length > 0);
   const [isRefreshing, runExclusively] = useExclusiveTask();
   const [query, setQuery] = useState<string>();
+
+  // A search would hide the combo that the tapped alert names.
+  useEffect(() => dispatch(subscribeToAlertTaps(() => setQuery(undefined))), [dispatch]);
 
   if (query !== undefined) {
     return (

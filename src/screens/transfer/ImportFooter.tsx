@@ -11,8 +11,9 @@ import { useAppDispatch, useAppSelector } from '../common/storeHooks';
 import { useExclusiveTask } from '../common/useExclusiveTask';
 
 function getValidationMessage(excessCount: number, blockedCount: number): string | undefined {
-  if (excessCount > 0)
+  if (excessCount > 0) {
     return `Untick ${formatCount(excessCount, 'row')}, or get Pro to import them all.`;
+  }
   if (blockedCount > 0) return `Fix or untick ${formatCount(blockedCount, 'row')} to continue.`;
   return undefined;
 }

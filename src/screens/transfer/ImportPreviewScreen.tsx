@@ -6,11 +6,10 @@ import {
 } from '../../actions/transfer/importPreviewSlice';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { formatCount } from '../../utils/format/formatCount';
 import { DiscardGuard } from '../common/DiscardGuard';
-import type { ScreenProps } from '../common/navigation';
+import { NavigationHeader } from '../common/NavigationHeader';
 import { useAppDispatch, useAppSelector } from '../common/storeHooks';
 import { ImportFooter } from './ImportFooter';
 import { ImportPreviewHeader } from './ImportPreviewHeader';
@@ -18,7 +17,7 @@ import { ImportRowCard } from './ImportRowCard';
 import { SkippedRowsSection } from './SkippedRowsSection';
 import { TransferDone } from './TransferDone';
 
-export function ImportPreviewScreen({ navigation }: ScreenProps<'ImportPreview'>): ReactNode {
+export function ImportPreviewScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { rows, hasCorrections } = useAppSelector(selectImportPreview);
   const [importedCount, setImportedCount] = useState<number>();
@@ -37,7 +36,7 @@ export function ImportPreviewScreen({ navigation }: ScreenProps<'ImportPreview'>
   }
   return (
     <ScreenFrame
-      header={<ScreenHeader isModal title="Check the import" onBack={navigation.goBack} />}
+      header={<NavigationHeader isModal title="Check the import" />}
       footer={rows.length > 0 && <ImportFooter onImported={setImportedCount} />}
     >
       <ScreenList

@@ -12,12 +12,12 @@ import { Column } from '../../components/base/Stack';
 import { Banner } from '../../components/feedback/Banner';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { formatCount } from '../../utils/format/formatCount';
 import type { Backup } from '../../utils/transfer/backup';
 import { TransferError } from '../../utils/transfer/TransferError';
 import { formatSaveError } from '../common/formatSaveError';
 import type { ScreenProps } from '../common/navigation';
+import { NavigationHeader } from '../common/NavigationHeader';
 import { useAppDispatch, useAppSelector } from '../common/storeHooks';
 import { useExclusiveTask } from '../common/useExclusiveTask';
 import { RestoreDialog } from './RestoreDialog';
@@ -46,6 +46,13 @@ export function TransferScreen({ navigation }: ScreenProps<'Transfer'>): ReactNo
     if (await dispatch(pickCsvFile())) navigation.navigate('ImportPreview');
   }
 
+  async function saveBackup(): Promise<void> {
+    const { isComplete } = await dispatch(shareBackup());
+    if (!isComplete) {
+      setErrorMessage('Some notes or past scores were damaged, so the backup leaves them out.');
+    }
+  }
+
   async function confirmRestore(backup: Backup): Promise<void> {
     setPickedBackup(undefined);
     const { hasRestoredPreferences } = await dispatch(restoreBackup(backup));
@@ -56,17 +63,18 @@ export function TransferScreen({ navigation }: ScreenProps<'Transfer'>): ReactNo
     );
   }
 
-  if (restoreMessage)
+  if (restoreMessage) {
     return (
       <TransferDone
         title={`${formatCount(comboCount, 'combo')} restored`}
         message={restoreMessage}
       />
     );
+  }
 
   return (
     <Screen
-      header={<ScreenHeader title="Import and back up" onBack={navigation.goBack} />}
+      header={<NavigationHeader title="Import and back up" />}
       footer={
         errorMessage ? (
           <Banner tone="caution" message={errorMessage} />
@@ -111,7 +119,7 @@ export function TransferScreen({ navigation }: ScreenProps<'Transfer'>): ReactNo
               title="Save a backup"
               description="Combos, history, notes and preferences. Never your location"
               indicator="chevron"
-              onPress={() => runTransfer(() => dispatch(shareBackup()))}
+              onPress={() => runTransfer(saveBackup)}
             />
             <ListRow
               icon="tray-arrow-up"

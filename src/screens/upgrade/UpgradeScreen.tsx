@@ -11,11 +11,12 @@ import { ListRow } from '../../components/base/ListRow';
 import { Column } from '../../components/base/Stack';
 import { useShowToast } from '../../components/feedback/ToastProvider';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useIsCompact } from '../../components/theme/useIsCompact';
 import { FREE_COMBO_LIMIT, type ProFeature } from '../../utils/domain/proRules';
 import type { ScreenProps } from '../common/navigation';
+import { NavigationHeader } from '../common/NavigationHeader';
 import { useAppSelector } from '../common/storeHooks';
+import { useCloseScreen } from '../common/useCloseScreen';
 import { PurchaseControls } from './PurchaseControls';
 
 const FEATURE_REASONS: Record<ProFeature, string> = {
@@ -37,8 +38,9 @@ const BENEFITS: { icon: IconName; title: string }[] = [
   { icon: 'chart-box-outline', title: 'Collection statistics' },
 ];
 
-export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>): ReactNode {
+export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactNode {
   const { feature } = route.params;
+  const closeScreen = useCloseScreen();
   const showToast = useShowToast();
   const isCompact = useIsCompact();
   const isPro = useAppSelector(selectIsPro);
@@ -46,23 +48,23 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>): Re
 
   function getReason(): string {
     if (isPro) return 'You have Pro. Thank you!';
-    if (feature === 'unlimitedCombos' && availableSlotCount === 0)
+    if (feature === 'unlimitedCombos' && availableSlotCount === 0) {
       return `You’ve filled your ${FREE_COMBO_LIMIT} free combos.`;
+    }
     return feature ? FEATURE_REASONS[feature] : 'For a collection that keeps growing.';
   }
 
   function closeWithMessage(message: string): void {
     showToast(message);
-    // The user can close this screen while the store is still working.
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return (
     <Screen
-      header={<ScreenHeader isModal onBack={navigation.goBack} />}
+      header={<NavigationHeader isModal />}
       footer={
         isPro ? (
-          <Button label="Done" onPress={navigation.goBack} />
+          <Button label="Done" onPress={closeScreen} />
         ) : (
           <PurchaseControls onUnlocked={closeWithMessage} />
         )

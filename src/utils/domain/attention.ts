@@ -20,7 +20,7 @@ export interface AttentionItem {
   limitDays: number;
 }
 
-export function getIdleLimitDays(dryRisk = 0): number {
+function getIdleLimitDays(dryRisk = 0): number {
   if (dryRisk >= 75) return 2;
   if (dryRisk >= 60) return 4;
   return DEFAULT_IDLE_LIMIT_DAYS;

@@ -6,8 +6,9 @@ import { formatCount } from './formatCount';
 export function formatAttentionReason(item: AttentionItem, conditions?: Conditions): string {
   const duration = formatCount(item.dayCount, 'day');
   if (item.reason === 'cleaningDue') return `Inked ${duration} ago. Time for a clean.`;
-  if (item.limitDays === DEFAULT_IDLE_LIMIT_DAYS)
+  if (item.limitDays === DEFAULT_IDLE_LIMIT_DAYS) {
     return `Unused for ${duration}. Write a few lines.`;
+  }
 
   // Heat, a fine nib or pigment ink can raise dryRisk when the air is not dry.
   const isAirDry = conditions !== undefined && getHumidityLevel(conditions.rhPct) === 'dry';

@@ -1,24 +1,7 @@
-import type {
-  ComboDraft,
-  ComboSetup,
-  InkType,
-  NibSize,
-  Paper,
-  PaperGrade,
-  Wetness,
-} from '../domain/combo';
+import type { ComboDraft, ComboSetup, InkType, Paper, PaperGrade, Wetness } from '../domain/combo';
 import { findPaperBrand } from '../domain/paperBrands';
 import type { RiskAxis } from '../domain/score';
 import type { WritingOutcome } from '../domain/usage';
-
-export const NIB_NAMES: Record<NibSize, string> = {
-  EF: 'Extra fine',
-  F: 'Fine',
-  M: 'Medium',
-  B: 'Broad',
-  BB: 'Double broad',
-  Stub: 'Stub or italic',
-};
 
 export const INK_TYPE_LABELS: Record<InkType, string> = {
   dye: 'Dye',

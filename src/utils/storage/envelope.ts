@@ -1,6 +1,6 @@
 import { isIntegerInRange, isObject } from '../domain/guards';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 export class NewerVersionError extends Error {
   constructor(key: string, schemaVersion: number) {

@@ -3,52 +3,59 @@ import { decodeEnvelope, encodeEnvelope } from './envelope';
 import { writeRecoveryCopy } from './recoveryCopies';
 import type { Validated, Validator } from './validators';
 
+interface StoredEntry {
+  key: string;
+  rawValue: string;
+  data: unknown;
+}
+
 /**
- * Reads and validates `keys`. A missing key has no entry in the result. A corrupt value yields its
- * valid part, after the raw value has been copied to a recovery key.
- *
- * Rejects if storage is unreadable or the copy fails, and with `NewerVersionError` if a later
- * release wrote a value. Callers must not write to `keys` after a rejection.
+ * Resolves to one entry for each of `keys`, `undefined` where the key is missing. Rejects if
+ * storage is unreadable, and with `NewerVersionError` if a later release wrote a value. Callers
+ * must not write after a rejection.
  */
-async function readValues<T>(
+export async function readEntries(
   storage: KeyValueStorage,
   keys: readonly string[],
-  validateData: Validator<T>,
-): Promise<Map<string, Validated<T>>> {
-  const results = new Map<string, Validated<T>>();
-  for (const [key, rawValue] of await storage.multiGet(keys)) {
-    if (typeof rawValue !== 'string') continue;
-    const result = validateData(decodeEnvelope(key, rawValue));
-    if (result.isCorrupt) await writeRecoveryCopy(storage, key, rawValue);
-    results.set(key, result);
-  }
-  return results;
+): Promise<(StoredEntry | undefined)[]> {
+  const rawValues = new Map(await storage.multiGet(keys));
+  return keys.map((key) => {
+    const rawValue = rawValues.get(key);
+    return typeof rawValue === 'string'
+      ? { key, rawValue, data: decodeEnvelope(key, rawValue) }
+      : undefined;
+  });
 }
 
-/** Reads one key as `readValues` does. Resolves to `undefined` if `key` is missing. */
-export async function readValue<T>(
+/** Resolves to the valid part of `entry`, after copying a corrupt value to a recovery key. */
+export async function validateEntry<T>(
   storage: KeyValueStorage,
-  key: string,
+  entry: StoredEntry | undefined,
   validateData: Validator<T>,
 ): Promise<Validated<T> | undefined> {
-  const results = await readValues(storage, [key], validateData);
-  return results.get(key);
+  if (!entry) return undefined;
+  const result = validateData(entry.data);
+  if (result.isCorrupt) await writeRecoveryCopy(storage, entry.key, entry.rawValue);
+  return result;
 }
 
-/** Reads the key of each of `ids` as `readValues` does, and returns the existing values by ID. */
+/** Reads and validates the key of each of `ids`, and returns the existing values by ID. */
 export async function readValuesById<T>(
   storage: KeyValueStorage,
   ids: readonly string[],
   getKey: (id: string) => string,
   validateData: Validator<T>,
 ): Promise<Validated<Record<string, T>>> {
-  const results = await readValues(storage, ids.map(getKey), validateData);
+  const entries = await readEntries(storage, ids.map(getKey));
   const valuesById: Record<string, T> = {};
-  for (const id of ids) {
-    const result = results.get(getKey(id));
-    if (result) valuesById[id] = result.value;
+  let isCorrupt = false;
+  for (const [index, id] of ids.entries()) {
+    const result = await validateEntry(storage, entries[index], validateData);
+    if (!result) continue;
+    valuesById[id] = result.value;
+    isCorrupt ||= result.isCorrupt;
   }
-  return { value: valuesById, isCorrupt: [...results.values()].some((result) => result.isCorrupt) };
+  return { value: valuesById, isCorrupt };
 }
 
 export function writeValue(storage: KeyValueStorage, key: string, data: unknown): Promise<void> {

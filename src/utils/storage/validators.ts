@@ -52,11 +52,21 @@ function validateList<T>(data: unknown, isItem: (item: unknown) => item is T): V
 }
 
 export function validateCombos(data: unknown): Validated<Combo[]> {
-  return validateList(data, isCombo);
+  const seenIds = new Set<string>();
+  return validateList(data, (item): item is Combo => {
+    if (!isCombo(item) || seenIds.has(item.id)) return false;
+    seenIds.add(item.id);
+    return true;
+  });
 }
 
 export function validateUsage(data: unknown): Validated<UsageEntry[]> {
-  return validateList(data, isUsageEntry);
+  let previousDate = '';
+  return validateList(data, (item): item is UsageEntry => {
+    if (!isUsageEntry(item) || item.date <= previousDate) return false;
+    previousDate = item.date;
+    return true;
+  });
 }
 
 export function validateWeatherCache(data: unknown): Validated<WeatherCache | undefined> {

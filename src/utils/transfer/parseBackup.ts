@@ -1,10 +1,11 @@
 import type { Combo } from '../domain/combo';
-import { isCombo, isTimestamp } from '../domain/comboRules';
+import { isTimestamp } from '../domain/comboRules';
 import { isIntegerInRange, isObject } from '../domain/guards';
 import { isLocalDate } from '../domain/localDate';
-import { type DailyScores, isScoreRecord, type ScoreHistory } from '../domain/scoreHistory';
+import type { DailyScores, ScoreHistory } from '../domain/scoreHistory';
 import { type Preferences, preferencesSchema } from '../domain/settings';
-import { isUsageEntry, type UsageByComboId } from '../domain/usage';
+import type { UsageByComboId } from '../domain/usage';
+import { validateCombos, validateDailyScores, validateUsage } from '../storage/validators';
 import { type Backup, BACKUP_FORMAT, BACKUP_SCHEMA_VERSION, NOT_A_BACKUP_MESSAGE } from './backup';
 import { filterByComboId } from './filterByComboId';
 import { hasBackupMarker } from './hasBackupMarker';
@@ -38,18 +39,14 @@ function assertSupportedVersion(schemaVersion: unknown): void {
 
 function parseCombos(value: unknown): Combo[] {
   if (!Array.isArray(value)) throw createCorruptionError('in its list of combos');
-  const seenIds = new Set<string>();
-  return value.map((combo: unknown, index) => {
-    if (!isCombo(combo) || seenIds.has(combo.id)) {
-      throw createCorruptionError(`at combo ${index + 1}`);
-    }
-    seenIds.add(combo.id);
-    return combo;
-  });
+  const { value: combos, isCorrupt } = validateCombos(value);
+  if (!isCorrupt) return combos;
+  const firstInvalidIndex = value.findIndex((item, index) => item !== combos[index]);
+  throw createCorruptionError(`at combo ${firstInvalidIndex + 1}`);
 }
 
 function isDailyScores(value: unknown): value is DailyScores {
-  return isObject(value) && Object.values(value).every(isScoreRecord);
+  return !validateDailyScores(value).isCorrupt;
 }
 
 function parseHistory(value: unknown, comboIds: ReadonlySet<string>): ScoreHistory {
@@ -65,16 +62,10 @@ function parseHistory(value: unknown, comboIds: ReadonlySet<string>): ScoreHisto
   return history;
 }
 
-function isOrderedUsage(entries: unknown): boolean {
-  return (
-    Array.isArray(entries) &&
-    entries.every(isUsageEntry) &&
-    entries.every((entry, index) => entry.date > (entries[index - 1]?.date ?? ''))
-  );
-}
-
 function isUsageByComboId(value: unknown): value is UsageByComboId {
-  return isObject(value) && Object.values(value).every(isOrderedUsage);
+  return (
+    isObject(value) && Object.values(value).every((entries) => !validateUsage(entries).isCorrupt)
+  );
 }
 
 function parseUsage(value: unknown, comboIds: ReadonlySet<string>): UsageByComboId {

@@ -11,6 +11,7 @@ import { selectUsage } from '../../../src/actions/usage/usageSlice';
 import { loadUsage } from '../../../src/actions/usage/usageThunks';
 import { encodeEnvelope } from '../../../src/utils/storage/envelope';
 import { buildCombo } from '../../helpers/buildCombo';
+import { createSeededServices } from '../../helpers/createTestServices';
 import { launchStore } from '../../helpers/launchStore';
 import { readCollection } from './support/readCollection';
 import { runWithWriteFault } from './support/runWithWriteFault';
@@ -188,8 +189,10 @@ describe('recovery copies', () => {
     expect(services.storage.values.get('inkvane:recovery:combos:0')).toBe(TRUNCATED_VALUE);
   });
 
-  it('are written before a fetch replaces corrupt scores of today', async () => {
-    const services = await createSampleServices();
+  it('are written before a fetch replaces corrupt scores that it cannot recompute', async () => {
+    const services = await createSeededServices({
+      combos: [buildCombo(), buildCombo({ pen: 'TWSBI Eco', putAwayOn: '2027-06-15' })],
+    });
     services.storage.values.set('inkvane:scores:2027-06-15', TRUNCATED_VALUE);
 
     await launchStore(services);
