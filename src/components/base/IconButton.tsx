@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton as PaperIconButton } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADII } from '../theme/layout';
-import { useColors } from '../theme/useColors';
-import type { IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
 
 interface Props {
   icon: IconName;
@@ -14,11 +13,9 @@ interface Props {
 }
 
 export function IconButton({ icon, label, isDisabled, onPress }: Props): ReactNode {
-  const colors = useColors();
   return (
     <PaperIconButton
-      icon={icon}
-      iconColor={colors.text}
+      icon={() => <Icon name={icon} size={24} color="text" />}
       accessibilityLabel={label}
       disabled={isDisabled}
       onPress={onPress}

@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
@@ -13,7 +12,7 @@ import { FONT_FILES } from './typography';
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const isDark = useColorScheme() === 'dark';
   const theme = useMemo(() => createPaperTheme(isDark), [isDark]);
-  const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font });
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
 
   return (
     <PaperProvider theme={theme}>
