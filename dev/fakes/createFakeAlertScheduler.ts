@@ -15,7 +15,7 @@ export function createFakeAlertScheduler(): FakeAlertScheduler {
     hasPermission: async () => scheduler.isPermissionGranted,
     requestPermission: async () => scheduler.isPermissionGranted,
     async replaceAlerts(alerts) {
-      scheduler.alerts = alerts;
+      scheduler.alerts = [...alerts];
     },
     subscribeToAlertTaps: tapListeners.addListener,
     tapAlert: tapListeners.notifyListeners,

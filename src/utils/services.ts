@@ -48,7 +48,7 @@ export interface AlertScheduler {
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   /** Makes `alerts` the only pending notifications. Calls take effect in order. */
-  replaceAlerts(alerts: readonly ScheduledAlert[]): Promise<void>;
+  replaceAlerts(alerts: Iterable<ScheduledAlert>): Promise<void>;
   subscribeToAlertTaps(listener: () => void): Unsubscribe;
   /** Present only on systems where exact delivery is a separate permission. */
   openExactAlarmSettings?: () => Promise<void>;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ComboSetup, INK_TYPES, NIB_SIZES, WETNESS_LEVELS } from '../../utils/domain/combo';
@@ -26,7 +26,11 @@ const WETNESS_OPTIONS = WETNESS_LEVELS.map((value) => ({ value, label: WETNESS_L
 /** Each fits the field's longest value. Fields that do not fit side by side wrap. */
 const MIN_WIDTHS = { nib: 82, inkType: 112, wetness: 106 };
 
-export function SetupFields({ setup, onChange, ...paperProps }: Props): ReactNode {
+export const SetupFields = memo(function SetupFields({
+  setup,
+  onChange,
+  ...paperProps
+}: Props): ReactNode {
   const fontScale = useFontScale();
   const footnote = findPaperBrand(setup.paperBrandId)
     ? 'The properties of brand papers are estimates.'
@@ -67,6 +71,6 @@ export function SetupFields({ setup, onChange, ...paperProps }: Props): ReactNod
       <PaperField paper={setup} onChange={onChange} {...paperProps} />
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({ fields: { flexWrap: 'wrap' } });

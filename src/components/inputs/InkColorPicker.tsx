@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, TouchableOpacity, View } from 'react-native';
 
 import { INK_COLORS } from '../../utils/domain/inkColors';
@@ -38,7 +38,7 @@ function Swatch({ name, color, isSelected, onPress }: SwatchProps): ReactNode {
   );
 }
 
-export function InkColorPicker({ value, onChange }: Props): ReactNode {
+export const InkColorPicker = memo(function InkColorPicker({ value, onChange }: Props): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   // A catalog ink's own colour stays available after the user has tried a preset.
   const [customColor, setCustomColor] = useState<string>();
@@ -55,6 +55,7 @@ export function InkColorPicker({ value, onChange }: Props): ReactNode {
   }, [selectedIndex]);
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label="Ink colour"
@@ -74,7 +75,7 @@ export function InkColorPicker({ value, onChange }: Props): ReactNode {
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   picker: { marginHorizontal: -SCREEN_MARGIN },

@@ -57,6 +57,7 @@ export function SegmentedControl<T extends string>({
           <TouchableOpacity
             key={option.value}
             accessibilityRole="radio"
+            aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.segment, { paddingHorizontal: padding }]}

@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { selectIsPro } from '../../actions/settings/settingsSlice';
 import { Button } from '../../components/base/Button';
@@ -14,7 +14,6 @@ import { useIsCompact } from '../../components/theme/useIsCompact';
 import {
   type ComboFields,
   comboFormSchema,
-  type ComboFormValues,
   convertFromFormValues,
   convertToFormValues,
   TEXT_FIELD_NAMES,
@@ -29,6 +28,7 @@ import { useExclusiveTask } from '../common/useExclusiveTask';
 import { NameFields } from './NameFields';
 import { OptionalFields } from './OptionalFields';
 import { ScorePreview } from './ScorePreview';
+import { usePickerValues } from './usePickerValues';
 
 interface Props {
   title: string;
@@ -55,7 +55,6 @@ export function ComboForm({
   const [isSubmitting, runExclusively] = useExclusiveTask();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [submitError, setSubmitError] = useState<string>();
-  const [userChoices, setUserChoices] = useState<Partial<ComboFormValues>>({});
 
   const form = useFormik({
     initialValues: convertToFormValues(initialFields),
@@ -85,12 +84,13 @@ export function ComboForm({
     }
   }
 
-  function applyChoice(changes: Partial<ComboFormValues>): void {
-    setUserChoices((choices) => ({ ...choices, ...changes }));
-    void form.setValues((values) => ({ ...values, ...changes }));
-  }
+  const { setup, userChoices, applyChoice } = usePickerValues(form);
+  const unlockBrands = useCallback(
+    () => navigation.navigate('Upgrade', { feature: 'brandPapers' }),
+    [navigation],
+  );
 
-  const scorePreview = <ScorePreview setup={form.values} inkColor={form.values.inkColor} />;
+  const scorePreview = <ScorePreview setup={setup} inkColor={form.values.inkColor} />;
   const isPreviewInFooter = !isKeyboardVisible && !isCompact;
   return (
     <Screen
@@ -119,11 +119,11 @@ export function ComboForm({
         />
       </Section>
       <SetupFields
-        setup={form.values}
+        setup={setup}
         isPro={isPro}
         storedPaperBrandId={initialFields.paperBrandId}
         onChange={applyChoice}
-        onUnlockBrands={() => navigation.navigate('Upgrade', { feature: 'brandPapers' })}
+        onUnlockBrands={unlockBrands}
       />
       <OptionalFields form={form} scroller={scroller} />
       {!isPreviewInFooter && scorePreview}

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { selectConditions } from '../../actions/weather/weatherSelectors';
 import { ListCard } from '../../components/base/ListCard';
@@ -16,13 +16,13 @@ interface Props {
   inkColor: string;
 }
 
-export function ScorePreview({ setup, inkColor }: Props): ReactNode {
+export const ScorePreview = memo(function ScorePreview({ setup, inkColor }: Props): ReactNode {
   const conditions = useAppSelector(selectConditions);
   const flow = conditions && computeFlowScore(setup, conditions).flow;
-  const description = useMemo(() => {
-    if (!conditions || flow === undefined) return 'Waiting for weather';
-    return formatPercentile(computePercentileRank(flow, conditions).percentile);
-  }, [conditions, flow]);
+  const description =
+    conditions && flow !== undefined
+      ? formatPercentile(computePercentileRank(flow, conditions).percentile)
+      : 'Waiting for weather';
 
   return (
     <ListCard>
@@ -34,4 +34,4 @@ export function ScorePreview({ setup, inkColor }: Props): ReactNode {
       />
     </ListCard>
   );
-}
+});

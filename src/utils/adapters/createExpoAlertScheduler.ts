@@ -20,11 +20,8 @@ function isGranted({ status }: Notifications.NotificationPermissionsStatus): boo
   return status === 'granted';
 }
 
-async function replacePendingAlerts(alerts: readonly ScheduledAlert[]): Promise<void> {
+async function replacePendingAlerts(alerts: Iterable<ScheduledAlert>): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
-  if (alerts.length === 0) {
-    return;
-  }
   // Permission can be granted without requestPermission, so the channel may not exist yet.
   await createChannel();
   for (const { id, fireAtMs, title, body } of alerts) {

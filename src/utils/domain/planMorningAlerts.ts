@@ -1,5 +1,5 @@
 import { formatAttentionReason } from '../format/formatAttentionReason';
-import { rankCombos, scoreCombos } from '../scoring/rankCombos';
+import { findBestCombo, scoreCombos } from '../scoring/rankCombos';
 import type { ScheduledAlert } from '../services';
 import { listAttentionItems } from './attention';
 import { type Combo, getComboTitle } from './combo';
@@ -39,28 +39,32 @@ function formatAlertBody(
   conditions: Conditions,
   date: LocalDate,
 ): string {
-  const rankedCombos = rankCombos(scoreCombos(combos, conditions));
-  const [best] = rankedCombos;
+  const scoredCombos = scoreCombos(combos, conditions);
+  const best = findBestCombo(scoredCombos);
   if (!best) return FALLBACK_BODY;
 
   const bestLine = `Best combo: ${getComboTitle(best.combo)} with ${best.combo.ink}, score ${best.score.flow}.`;
-  const [item] = listAttentionItems(rankedCombos, date);
+  const [item] = listAttentionItems(scoredCombos, date);
   if (!item) return bestLine;
   return `${bestLine}\n${getComboTitle(item.combo)}: ${formatAttentionReason(item, conditions)}`;
 }
 
-/** Plans one dated alert per morning, because a notification's text is fixed when it is scheduled. */
-export function planMorningAlerts(input: AlertPlanInput): ScheduledAlert[] {
+/**
+ * Plans one dated alert per morning, because a notification's text is fixed when it is scheduled.
+ * Each alert scores the whole collection, so they are generated one at a time, between the
+ * scheduler's native calls, instead of all within one frame.
+ */
+export function* planMorningAlerts(input: AlertPlanInput): Generator<ScheduledAlert> {
   const firstDate = getNextAlertDate(input.timeMs, input.alertTime);
-  return listDates(firstDate, ALERT_DAY_COUNT).map((date) => {
+  for (const date of listDates(firstDate, ALERT_DAY_COUNT)) {
     const fireAtMs = getDeviceTimeMs(date, input.alertTime);
     const locationDate = getDateAtOffset(fireAtMs, input.utcOffsetSeconds);
     const day = input.forecastDays.find((candidate) => candidate.date === locationDate);
-    return {
+    yield {
       id: `morning-alert-${date}`,
       fireAtMs,
       title: ALERT_TITLE,
       body: day ? formatAlertBody(input.inkedCombos, day.conditions, date) : FALLBACK_BODY,
     };
-  });
+  }
 }

@@ -2,19 +2,16 @@ import type { ComboSetup } from '../domain/combo';
 import type { FlowScore, RiskAxis } from '../domain/score';
 import type { Conditions } from '../domain/weather';
 import { clampValue, roundHalfUp } from '../math';
-import { AXIS_TERMS, FLOW_WEIGHTS } from './constants';
-import { computeFactors, computeTermPoints, getDewPointPoints, getInkTypePoints } from './factors';
+import { AXIS_FORMULAS, FLOW_WEIGHTS } from './constants';
+import { computeFactors, getDewPointPoints, getInkTypePoints } from './factors';
 
 /** Scores a setup. `flow` is computed from the clamped axes before they are rounded. */
 export function computeFlowScore(setup: ComboSetup, conditions: Conditions): FlowScore {
   const factors = computeFactors(setup, conditions);
 
   function computeRisk(axis: RiskAxis): number {
-    let points = getInkTypePoints(axis, setup) + getDewPointPoints(axis, conditions);
-    for (const term of AXIS_TERMS[axis]) {
-      points += computeTermPoints(term, factors[term.factor]);
-    }
-    return clampValue(points, 0, 100);
+    const adjustment = getInkTypePoints(axis, setup) + getDewPointPoints(axis, conditions);
+    return clampValue(AXIS_FORMULAS[axis](factors) + adjustment, 0, 100);
   }
 
   const dryRisk = computeRisk('dryRisk');

@@ -2,14 +2,10 @@ import type { InkType, NibSize, PaperGrade, Wetness } from '../domain/combo';
 import type { RiskAxis } from '../domain/score';
 
 /** The inputs of the axis formulas. Each is normalized to the range 0 to 1. */
-export type Factor = 'humidity' | 'temperature' | 'nib' | 'wetness' | 'paper';
+export const FACTOR_NAMES = ['humidity', 'temperature', 'wetness', 'nib', 'paper'] as const;
 
-export interface AxisTerm {
-  factor: Factor;
-  weight: number;
-  /** The term is `weight × (1 − factor)` instead of `weight × factor`. */
-  isInverted: boolean;
-}
+export type Factor = (typeof FACTOR_NAMES)[number];
+export type Factors = Record<Factor, number>;
 
 export const NIB_FACTORS: Record<NibSize, number> = {
   EF: 0.2,
@@ -28,31 +24,15 @@ export const BRAND_PAPER_MAXIMUMS = { coating: 2, gsm: 120, absorbency: 2 };
 export const TEMPERATURE_FLOOR_C = 5;
 export const TEMPERATURE_SPAN_C = 30;
 
-export const AXIS_TERMS: Record<RiskAxis, AxisTerm[]> = {
-  dryRisk: [
-    { factor: 'humidity', weight: 0.45, isInverted: true },
-    { factor: 'temperature', weight: 0.25, isInverted: false },
-    { factor: 'nib', weight: 0.2, isInverted: true },
-    { factor: 'wetness', weight: 0.1, isInverted: true },
-  ],
-  feather: [
-    { factor: 'humidity', weight: 0.4, isInverted: false },
-    { factor: 'wetness', weight: 0.3, isInverted: false },
-    { factor: 'nib', weight: 0.15, isInverted: false },
-    { factor: 'paper', weight: 0.15, isInverted: true },
-  ],
-  dryTime: [
-    { factor: 'humidity', weight: 0.4, isInverted: false },
-    { factor: 'temperature', weight: 0.2, isInverted: true },
-    { factor: 'wetness', weight: 0.25, isInverted: false },
-    { factor: 'paper', weight: 0.15, isInverted: false },
-  ],
-  bleed: [
-    { factor: 'wetness', weight: 0.35, isInverted: false },
-    { factor: 'nib', weight: 0.25, isInverted: false },
-    { factor: 'paper', weight: 0.3, isInverted: true },
-    { factor: 'humidity', weight: 0.1, isInverted: false },
-  ],
+export const AXIS_FORMULAS: Record<RiskAxis, (factors: Factors) => number> = {
+  dryRisk: ({ humidity, temperature, nib, wetness }) =>
+    100 * (0.45 * (1 - humidity) + 0.25 * temperature + 0.2 * (1 - nib) + 0.1 * (1 - wetness)),
+  feather: ({ humidity, wetness, nib, paper }) =>
+    100 * (0.4 * humidity + 0.3 * wetness + 0.15 * nib + 0.15 * (1 - paper)),
+  dryTime: ({ humidity, temperature, wetness, paper }) =>
+    100 * (0.4 * humidity + 0.2 * (1 - temperature) + 0.25 * wetness + 0.15 * paper),
+  bleed: ({ wetness, nib, paper, humidity }) =>
+    100 * (0.35 * wetness + 0.25 * nib + 0.3 * (1 - paper) + 0.1 * humidity),
 };
 
 /** Points added to an axis for an ink type. */

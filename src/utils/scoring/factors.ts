@@ -3,10 +3,9 @@ import type { RiskAxis } from '../domain/score';
 import type { Conditions } from '../domain/weather';
 import { clampValue, FLOAT_TOLERANCE } from '../math';
 import {
-  type AxisTerm,
   DEW_POINT_POINTS,
   DEW_POINT_SPREAD_C,
-  type Factor,
+  type Factors,
   INK_TYPE_POINTS,
   NIB_FACTORS,
   TEMPERATURE_FLOOR_C,
@@ -14,8 +13,6 @@ import {
   WETNESS_FACTORS,
 } from './constants';
 import { getPaperResistance } from './paperResistance';
-
-type Factors = Record<Factor, number>;
 
 export function computeFactors(setup: ComboSetup, conditions: Conditions): Factors {
   return {
@@ -25,10 +22,6 @@ export function computeFactors(setup: ComboSetup, conditions: Conditions): Facto
     wetness: WETNESS_FACTORS[setup.wetness],
     paper: getPaperResistance(setup),
   };
-}
-
-export function computeTermPoints(term: AxisTerm, factorValue: number): number {
-  return 100 * term.weight * (term.isInverted ? 1 - factorValue : factorValue);
 }
 
 export function getInkTypePoints(axis: RiskAxis, setup: ComboSetup): number {

@@ -29,3 +29,11 @@ export function scoreCombos(combos: readonly Combo[], conditions: Conditions): S
 export function rankCombos(scoredCombos: readonly ScoredCombo[]): ScoredCombo[] {
   return [...scoredCombos].sort(compareRanks);
 }
+
+/** Returns the first combo of `rankCombos` without sorting the rest. */
+export function findBestCombo(scoredCombos: readonly ScoredCombo[]): ScoredCombo | undefined {
+  if (scoredCombos.length === 0) return undefined;
+  return scoredCombos.reduce((best, candidate) =>
+    compareRanks(candidate, best) < 0 ? candidate : best,
+  );
+}

@@ -8,7 +8,7 @@ import { buildCombo } from '../../helpers/buildCombo';
 const FALLBACK_BODY = "Open the app to check today's flow";
 
 function planAlerts(overrides: Partial<AlertPlanInput> = {}) {
-  return planMorningAlerts({
+  const alerts = planMorningAlerts({
     timeMs: Date.parse('2027-06-15T07:00:00'),
     alertTime: '07:30',
     inkedCombos: [buildCombo()],
@@ -19,6 +19,7 @@ function planAlerts(overrides: Partial<AlertPlanInput> = {}) {
     utcOffsetSeconds: -7 * 3600,
     ...overrides,
   });
+  return [...alerts];
 }
 
 describe('planMorningAlerts', () => {
