@@ -67,8 +67,12 @@ describe('with gaps in 30 days of history', () => {
   });
 
   it('shows the worst axis of each combo', () => {
-    expect(getControl('Lamy Safari: Nib drying out 65')).toBeOnTheScreen();
+    expect(getControl('Lamy Safari: Nib drying out 65, Over 3 days')).toBeOnTheScreen();
     expect(getControl('TWSBI Eco: Feathering 64')).toBeOnTheScreen();
+  });
+
+  it('says how many days the averages cover', () => {
+    expect(screen.getByText('Averaged over 2 days, unless noted.')).toBeOnTheScreen();
   });
 
   it('shows the most and the least used combo', () => {
