@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   // The touch targets in the first and last rows supply most of the vertical padding.
   card: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg },
   footer: { flexWrap: 'wrap' },
-  locationName: { flexGrow: 1, flexShrink: 1, minWidth: 56 },
+  locationName: { maxWidth: '42%', marginRight: 'auto' },
   refreshButton: {
     flexDirection: 'row',
     flexShrink: 1,

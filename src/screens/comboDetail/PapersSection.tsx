@@ -9,6 +9,7 @@ import { ListRow } from '../../components/base/ListRow';
 import { PagedListCard } from '../../components/base/PagedListCard';
 import { Section } from '../../components/base/Section';
 import { Row } from '../../components/base/Stack';
+import { useIsCompact } from '../../components/theme/useIsCompact';
 import { findPaperBrand } from '../../utils/domain/paperBrands';
 import { formatPaper } from '../../utils/format/labels';
 import { comparePapers, getPaperId, type PaperScore } from '../../utils/scoring/comparePapers';
@@ -20,6 +21,7 @@ import type { ScoredComboProps } from './ScoredComboProps';
 export function PapersSection({ combo, score, conditions }: ScoredComboProps): ReactNode {
   const navigation = useAppNavigation();
   const runAction = useRunAction();
+  const isCompact = useIsCompact();
   const isPro = useAppSelector(selectIsPro);
   const ownedBrands = useAppSelector(selectOwnedPaperBrands);
   const brands = ownedBrands.filter((brand) => isPro || brand.id === combo.paperBrandId);
@@ -37,7 +39,7 @@ export function PapersSection({ combo, score, conditions }: ScoredComboProps): R
         accessibilityLabel={`${formatPaper(paper)}, score ${flow}`}
         trailing={
           <Row gap="sm">
-            {gain > 0 && <Chip tone="positive" label={`+${gain}`} />}
+            {gain > 0 && !isCompact && <Chip tone="positive" label={`+${gain}`} />}
             <AppText variant="bodyStrong" isNumeric>
               {flow}
             </AppText>
