@@ -21,18 +21,15 @@ function listImpliedOrders(rows: readonly CsvRow[], columns: readonly CsvColumn[
 
 /**
  * Infers each date column's order from values such as 20/12/2026. A column without such a value
- * follows the other date columns. Missing or conflicting evidence gives `fallbackOrder`.
+ * follows the other date columns. Missing or conflicting evidence gives no order.
  */
-export function inferDateOrders(
-  rows: readonly CsvRow[],
-  fallbackOrder: DateOrder | undefined,
-): DateOrderByField {
+export function inferDateOrders(rows: readonly CsvRow[]): DateOrderByField {
   const fileOrders = listImpliedOrders(rows, [...DATE_FIELDS, 'cleanedOn']);
   const orderByField: DateOrderByField = {};
   for (const field of DATE_FIELDS) {
     const columnOrders = listImpliedOrders(rows, [field]);
     const orders = columnOrders.length > 0 ? columnOrders : fileOrders;
-    orderByField[field] = orders.length === 1 ? orders[0] : fallbackOrder;
+    orderByField[field] = orders.length === 1 ? orders[0] : undefined;
   }
   return orderByField;
 }

@@ -8,11 +8,6 @@ import { IMPORT_MAX_COMBOS } from './limits';
 import { type CsvRow, parseCsvTable } from './parseCsvTable';
 import { TransferError } from './TransferError';
 
-export interface ComboCsvOptions {
-  /** The user's answer for every date whose order the file does not settle. */
-  dateOrder?: DateOrder;
-}
-
 export interface ParsedComboCsv {
   drafts: ImportDraft[];
   skippedRows: SkippedRow[];
@@ -41,7 +36,7 @@ function findSkipReason({ pen, ink, cells, hasExtraValues }: NamedRow): string |
  * Reads a Fountain Pen Companion export, a personal spreadsheet or the output of
  * `formatComboCsv`. Throws a `TransferError` when the file as a whole cannot be imported.
  */
-export function parseComboCsv(text: string, options: ComboCsvOptions = {}): ParsedComboCsv {
+export function parseComboCsv(text: string): ParsedComboCsv {
   if (hasBackupMarker(text)) {
     throw new TransferError('This is an Inkvane backup, not a CSV file. Restore from it instead.');
   }
@@ -66,7 +61,7 @@ export function parseComboCsv(text: string, options: ComboCsvOptions = {}): Pars
     );
   }
 
-  const orderByField = inferDateOrders(table.rows, options.dateOrder);
+  const orderByField = inferDateOrders(table.rows);
   const drafts = comboRows.map((row) => buildImportDraft(row, orderByField));
   return { drafts: isCompanion ? drafts.map(omitEarlierFillUse) : drafts, skippedRows };
 }

@@ -2,10 +2,10 @@ import { type ComboCsvOptions, parseComboCsv } from '../../../src/utils/transfer
 import { parseSingleRow } from './builders';
 
 /** Returns the `inkedOn` of a row with 01/02/2026, given the date cells of the other rows. */
-function parseAmbiguousDate(otherRows: string[], options?: ComboCsvOptions) {
+function parseAmbiguousDate(otherRows: string[]) {
   const rows = ['01/02/2026', ...otherRows].map((dates) => `Safari,Oxblood,${dates}`);
   const text = ['Pen,Ink,Date inked,Date cleaned', ...rows].join('\n');
-  return parseComboCsv(text, options).drafts[0]?.inkedOn;
+  return parseComboCsv(text).drafts[0]?.inkedOn;
 }
 
 describe('date spelling', () => {
@@ -69,13 +69,5 @@ describe('day and month order', () => {
     ['an ISO value with a time', ['2026-12-20 10:30'], undefined],
   ])('given %s (%j), reads 01/02/2026 as %s', (_, otherRows, expected) => {
     expect(parseAmbiguousDate(otherRows)).toBe(expected);
-  });
-
-  it('applies the dateOrder option', () => {
-    expect(parseAmbiguousDate([], { dateOrder: 'monthFirst' })).toBe('2026-01-02');
-  });
-
-  it('prefers the inferred order to the dateOrder option', () => {
-    expect(parseAmbiguousDate(['20/12/2026'], { dateOrder: 'monthFirst' })).toBe('2026-02-01');
   });
 });
