@@ -10,8 +10,7 @@ import { SCENARIOS } from './scenarios';
 
 const IS_BROWSER = Platform.OS === 'web';
 
-async function getLaunchScenarioName(): Promise<string | undefined> {
-  const url = await Linking.getInitialURL();
+function getScenarioName(url: string | null): string | undefined {
   return (url && new URL(url).searchParams.get('scenario')) || undefined;
 }
 
@@ -23,12 +22,16 @@ export function DevApp(): ReactNode {
       setLaunch({ id: Date.now(), services: await createDevServices(name) });
     }
 
-    void getLaunchScenarioName().then(launchScenario);
-    if (IS_BROWSER) return;
+    void Linking.getInitialURL().then(getScenarioName).then(launchScenario);
+    if (IS_BROWSER) return undefined;
     DevSettings.addMenuItem('No scenario (your own data)', () => launchScenario());
     for (const name of Object.keys(SCENARIOS)) {
       DevSettings.addMenuItem(`Scenario: ${name}`, () => launchScenario(name));
     }
+    const subscription = Linking.addEventListener('url', ({ url }) =>
+      launchScenario(getScenarioName(url)),
+    );
+    return () => subscription.remove();
   }, []);
 
   if (!launch) return null;
