@@ -38,11 +38,7 @@ export function Banner({
         role="alert"
         variant="caption"
         color={tone}
-        style={[
-          styles.message,
-          { flexBasis: MESSAGE_MIN_WIDTH * Math.min(fontScale, 1.5) },
-          !action && styles.lastItem,
-        ]}
+        style={[styles.message, { flexBasis: MESSAGE_MIN_WIDTH * Math.min(fontScale, 1.5) }]}
       >
         {message}
       </AppText>
@@ -69,11 +65,11 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: RADII.field,
-    paddingLeft: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
   },
   message: { flexGrow: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.md },
-  lastItem: { paddingRight: SPACING.lg },
   action: {
+    marginRight: -SPACING.lg,
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: RADII.field,
     justifyContent: 'center',

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { AppText } from '../base/AppText';
@@ -28,9 +28,11 @@ export function ConfirmDialog({
   onDismiss,
   children,
 }: Props): ReactNode {
+  // On iOS, a percentage would refer to the dialog's own shadow layer instead of the window.
+  const maxHeight = 0.8 * useWindowDimensions().height;
   return (
     <Portal>
-      <Dialog visible={isVisible} onDismiss={onDismiss} style={styles.dialog}>
+      <Dialog visible={isVisible} onDismiss={onDismiss} style={[styles.dialog, { maxHeight }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
             {title}
@@ -50,7 +52,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: RADII.card, maxHeight: '85%' },
+  dialog: { borderRadius: RADII.card },
   content: { paddingHorizontal: SPACING.xxl, gap: SPACING.sm },
   actions: { justifyContent: 'flex-end', flexWrap: 'wrap', padding: SPACING.md },
 });

@@ -1,7 +1,7 @@
 import { buildImportDraft, type NamedRow } from './buildImportDraft';
 import { isCompanionExport, omitEarlierFillUse, splitCompanionCells } from './companionFormat';
 import { hasBackupMarker } from './hasBackupMarker';
-import type { DateOrder, ImportDraft, SkippedRow } from './importDraft';
+import type { ImportDraft, SkippedRow } from './importDraft';
 import { inferDateOrders } from './inferDateOrders';
 import { joinNameParts } from './joinNameParts';
 import { IMPORT_MAX_COMBOS } from './limits';

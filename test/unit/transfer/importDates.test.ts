@@ -1,4 +1,4 @@
-import { type ComboCsvOptions, parseComboCsv } from '../../../src/utils/transfer/parseComboCsv';
+import { parseComboCsv } from '../../../src/utils/transfer/parseComboCsv';
 import { parseSingleRow } from './builders';
 
 /** Returns the `inkedOn` of a row with 01/02/2026, given the date cells of the other rows. */
