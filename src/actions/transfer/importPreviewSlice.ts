@@ -6,10 +6,10 @@ import { correctImportDraft } from '../../utils/transfer/correctImportDraft';
 import type { DateOrder } from '../../utils/transfer/importDraft';
 
 interface ImportPreviewState extends ImportPreview {
-  hasCorrections: boolean;
+  hasChanges: boolean;
 }
 
-const initialState: ImportPreviewState = { rows: [], skippedRows: [], hasCorrections: false };
+const initialState: ImportPreviewState = { rows: [], skippedRows: [], hasChanges: false };
 
 function findRow(state: ImportPreviewState, rowNumber: number): PreviewRow | undefined {
   return state.rows.find((row) => row.draft.rowNumber === rowNumber);
@@ -22,12 +22,13 @@ export const importPreviewSlice = createSlice({
   reducers: {
     importFileParsed: (_state, action: PayloadAction<ImportPreview>) => ({
       ...action.payload,
-      hasCorrections: false,
+      hasChanges: false,
     }),
     importPreviewClosed: () => initialState,
     importRowToggled(state, action: PayloadAction<number>) {
       const row = findRow(state, action.payload);
       if (row) row.isSelected = !row.isSelected;
+      state.hasChanges = true;
     },
     allImportRowsToggled(state, action: PayloadAction<boolean>) {
       for (const row of state.rows) row.isSelected = action.payload;
@@ -38,9 +39,10 @@ export const importPreviewSlice = createSlice({
     ) {
       const row = findRow(state, action.payload.rowNumber);
       if (row) row.draft = correctImportDraft(row.draft, action.payload.changes);
-      state.hasCorrections = true;
+      state.hasChanges = true;
     },
     importDateOrderChosen(state, action: PayloadAction<DateOrder>) {
+      state.hasChanges = true;
       for (const row of state.rows) {
         for (const problem of row.draft.problems) {
           if (problem.kind !== 'ambiguousDate') continue;

@@ -19,7 +19,7 @@ import { TransferDone } from './TransferDone';
 
 export function ImportPreviewScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const { rows, hasCorrections } = useAppSelector(selectImportPreview);
+  const { rows, hasChanges } = useAppSelector(selectImportPreview);
   const [importedCount, setImportedCount] = useState<number>();
 
   useEffect(() => {
@@ -53,7 +53,7 @@ export function ImportPreviewScreen(): ReactNode {
         }
         ListFooterComponent={SkippedRowsSection}
       />
-      <DiscardGuard hasChanges={hasCorrections} />
+      <DiscardGuard hasChanges={hasChanges} />
     </ScreenFrame>
   );
 }

@@ -44,7 +44,7 @@ export const ImportRowCard = memo(function ImportRowCard({
   const remarks = [
     guessedFields.length > 0 && formatGuessedFields(guessedFields),
     !isPro && draft.paperBrandId && `${formatPaper(draft)} needs Pro, so this is the closest grade`,
-    hasSimilarCombo && 'You already have a combo with this pen and ink',
+    hasSimilarCombo && 'You may already have this combo',
   ].filter(Boolean);
 
   function openEditor(): void {

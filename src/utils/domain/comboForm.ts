@@ -29,9 +29,14 @@ export const TEXT_FIELD_NAMES = ['pen', 'ink', 'nickname', 'cleaningIntervalDays
 
 export type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
 
+/** Also removes zero-width spaces, which pasted text can hold and `trim` keeps. */
+function trimText(text: string): string {
+  return text.replace(/\u200B/g, '').trim();
+}
+
 function createTextSchema(maxLength: number): StringSchema {
   return string()
-    .trim()
+    .transform(trimText)
     .test('maxLength', `Use ${maxLength} characters or fewer`, (text = '') =>
       isWithinLength(text, maxLength),
     );
@@ -74,9 +79,9 @@ export function convertToFormValues(fields: ComboFields): ComboFormValues {
 export function convertFromFormValues(values: ComboFormValues): ComboFields {
   return {
     ...values,
-    pen: values.pen.trim(),
-    ink: values.ink.trim(),
-    nickname: values.nickname.trim() || undefined,
+    pen: trimText(values.pen),
+    ink: trimText(values.ink),
+    nickname: trimText(values.nickname) || undefined,
     cleaningIntervalDays: Number(values.cleaningIntervalDays) || undefined,
   };
 }

@@ -1,4 +1,5 @@
 import type { Combo } from '../domain/combo';
+import { isWithinLength, NAME_MAX_LENGTH } from '../domain/comboRules';
 import type { LocalDate } from '../domain/localDate';
 import { findDuplicateRowNumbers, getDuplicateKey } from './findDuplicateRowNumbers';
 import type { ImportDraft, SkippedRow } from './importDraft';
@@ -8,7 +9,7 @@ import { resolveImportDraft } from './resolveImportDraft';
 export interface PreviewRow {
   draft: ImportDraft;
   isSelected: boolean;
-  /** A stored combo has the same pen and ink. It can be this row, edited since an earlier import. */
+  /** A stored combo may be this row, edited during or since an earlier import. */
   hasSimilarCombo: boolean;
 }
 
@@ -22,6 +23,12 @@ interface Collection {
   combos: readonly Combo[];
   availableSlotCount: number;
   today: LocalDate;
+}
+
+/** An overlong name was shortened if it was imported before, so only the other name can match. */
+function hasShortenedCopy({ pen, ink }: ImportDraft, combos: readonly Combo[]): boolean {
+  if (!isWithinLength(pen, NAME_MAX_LENGTH)) return combos.some((combo) => combo.ink === ink);
+  return !isWithinLength(ink, NAME_MAX_LENGTH) && combos.some((combo) => combo.pen === pen);
 }
 
 /** Skips the rows that the collection already holds, and selects as many new rows as fit. */
@@ -40,7 +47,7 @@ export function buildImportPreview(
     .map((draft) => ({
       draft,
       isSelected: false,
-      hasSimilarCombo: storedKeys.has(getDuplicateKey(draft)),
+      hasSimilarCombo: storedKeys.has(getDuplicateKey(draft)) || hasShortenedCopy(draft, combos),
     }));
   for (const row of rows
     .filter(({ hasSimilarCombo }) => !hasSimilarCombo)

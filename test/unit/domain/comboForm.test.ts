@@ -67,3 +67,7 @@ describe('convertFromFormValues', () => {
     expect(convertFromFormValues(convertToFormValues(fields))).toEqual(fields);
   });
 });
+
+it('rejects a pen name that is only a zero-width space', () => {
+  expect(comboFormSchema.isValidSync({ pen: '\u200B', ink: 'Oxblood' })).toBe(false);
+});

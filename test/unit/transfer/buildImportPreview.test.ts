@@ -56,3 +56,14 @@ describe('buildImportPreview', () => {
     expect(skippedRows.map((row) => row.rowNumber)).toEqual([2, 5]);
   });
 });
+
+it('leaves an overlong row unselected when a stored combo may be its shortened copy', () => {
+  const parsedCsv = parseComboCsv(`Pen,Ink\n${'x'.repeat(61)},Diamine Oxblood`);
+  const collection = {
+    combos: [buildCombo({ pen: 'x', ink: 'Diamine Oxblood' })],
+    availableSlotCount: 2,
+    today: '2027-06-15',
+  };
+
+  expect(buildImportPreview(parsedCsv, collection).rows).toMatchObject([{ isSelected: false }]);
+});
