@@ -22,13 +22,15 @@ function isGranted({ status }: Notifications.NotificationPermissionsStatus): boo
 
 async function replacePendingAlerts(alerts: Iterable<ScheduledAlert>): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
-  // Permission can be granted without requestPermission, so the channel may not exist yet.
-  await createChannel();
+  let hasChannel = false;
   for (const { id, fireAtMs, title, body } of alerts) {
     // iOS rejects a date in the past, which would leave the remaining alerts unscheduled.
     if (fireAtMs <= Date.now()) {
       continue;
     }
+    // Permission can be granted without requestPermission, so the channel may not exist yet.
+    if (!hasChannel) await createChannel();
+    hasChannel = true;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true },
