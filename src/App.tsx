@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider as StoreProvider } from 'react-redux';
 
 import { createStore } from './actions/createStore';
+import { DialogBackground } from './components/feedback/DialogBackground';
 import { ErrorBoundary } from './components/feedback/ErrorBoundary';
 import { ToastProvider } from './components/feedback/ToastProvider';
 import {
@@ -35,7 +36,9 @@ export function App({ services, dateTimePicker }: Props): ReactNode {
             <ThemeProvider>
               <ErrorBoundary onError={reportRenderError}>
                 <ToastProvider>
-                  <LaunchScreen />
+                  <DialogBackground>
+                    <LaunchScreen />
+                  </DialogBackground>
                 </ToastProvider>
               </ErrorBoundary>
             </ThemeProvider>

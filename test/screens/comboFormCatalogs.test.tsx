@@ -204,3 +204,13 @@ describe('the paper field without Pro', () => {
     expect(getControl('Paper, Heavy/coated paper')).toBeOnTheScreen();
   });
 });
+
+it('keeps the saved wetness when a suggestion only completes the ink’s name', async () => {
+  await renderSeededApp({ combos: [buildCombo({ ink: 'kon peki', wetness: 'dry' })] });
+  await pressControls(/Lamy Safari with/, 'Edit');
+  await fillField('Ink', 'konpeki');
+
+  await pressControls('Suggestion: Pilot Iroshizuku Kon-peki');
+
+  expect(getControl('Wetness, Dry')).toBeOnTheScreen();
+});

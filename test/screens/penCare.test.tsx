@@ -234,3 +234,12 @@ describe('"Needs attention"', () => {
     expect(getControl(/^Next clean, .*Due now$/)).toBeOnTheScreen();
   });
 });
+
+it('says so when removing today’s use also removes its note', async () => {
+  await renderSeededApp({ combos: [buildCombo()] });
+  await pressControls(/Lamy Safari with/, 'Feathered');
+
+  await pressControls(/^Wrote with it today/);
+
+  expect(screen.getByText('Removed today’s note and use of Lamy Safari')).toBeOnTheScreen();
+});

@@ -166,3 +166,11 @@ describe('"Delete all data"', () => {
     expect(screen.getByText(/^Couldn’t delete everything/)).toBeOnTheScreen();
   });
 });
+
+it('hides the rows behind a dialog from screen readers', async () => {
+  await renderSeededApp();
+
+  await pressControls('Settings', 'Delete all data');
+
+  expect(screen.queryByRole('button', { name: 'Restore purchases' })).not.toBeOnTheScreen();
+});

@@ -201,3 +201,13 @@ describe('searching 9 combos', () => {
     expect(screen.getByLabelText(SEARCH_FIELD)).toHaveDisplayValue('eco');
   });
 });
+
+it('closes the search when a combo is added from its results', async () => {
+  const combos = Array.from({ length: 9 }, (_, index) => buildCombo({ pen: `Pen ${index}` }));
+  await renderSeededApp({ combos, settings: { isPro: true } });
+  await pressControls('Search', /Pen 1 with/, 'Duplicate');
+
+  await pressControls('Save');
+
+  expect(screen.queryByLabelText('Pen, ink or paper')).not.toBeOnTheScreen();
+});

@@ -81,5 +81,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { minHeight: BUTTON_HEIGHT, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   body: { flexWrap: 'wrap', columnGap: SPACING.md },
-  text: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
+  // With flexShrink as well, Yoga would ignore flexBasis and the row would never wrap.
+  text: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.sm },
 });

@@ -28,6 +28,7 @@ export function ComboCardSummary({
     <Row gap="md" style={styles.summary}>
       <Column gap="xs" style={styles.score}>
         <ScoreRing
+          isLabeledByParent
           size={isCompact ? 'small' : 'medium'}
           flow={flow}
           inkColor={combo.inkColor}

@@ -6,6 +6,8 @@ import { AppText } from '../base/AppText';
 import { Button, type ButtonAction } from '../base/Button';
 import { Row } from '../base/Stack';
 import { RADII, SPACING } from '../theme/layout';
+import { useHiddenBackground } from './DialogBackground';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props extends PropsWithChildren {
   isVisible: boolean;
@@ -30,6 +32,9 @@ export function ConfirmDialog({
 }: Props): ReactNode {
   // On iOS, a percentage would refer to the dialog's own shadow layer instead of the window.
   const maxHeight = 0.8 * useWindowDimensions().height;
+  useHiddenBackground(isVisible);
+  useAnnouncement(isVisible ? title : undefined);
+
   return (
     <Portal>
       <Dialog visible={isVisible} onDismiss={onDismiss} style={[styles.dialog, { maxHeight }]}>

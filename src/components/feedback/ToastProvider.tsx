@@ -12,6 +12,7 @@ import { Snackbar } from 'react-native-paper';
 import type { ButtonAction } from '../base/Button';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING } from '../theme/layout';
 import { TEXT_VARIANTS } from '../theme/typography';
+import { TouchBlocker } from './TouchBlocker';
 import { useAnnouncement } from './useAnnouncement';
 
 type ShowToast = (message: string, action?: ButtonAction) => void;
@@ -38,6 +39,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ToastContext value={showToast}>
       {children}
+      {/* A toast follows a change that can move another control under the user's finger. */}
+      {toast && <TouchBlocker key={`blocker-${toast.id}`} />}
       {toast && (
         <Snackbar
           // A new key restarts the timeout.

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import SelectDropdown from 'react-native-select-dropdown';
@@ -64,6 +64,7 @@ export function SelectField<T>({ label, value, options, search, onChange }: Prop
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const fontScale = useFontScale();
+  const dropdownRef = useRef<SelectDropdown>(null);
   const [query, setQuery] = useState('');
   const matches = filterOptions(options, query);
   const valueText = options.find((option) => option.value === value)?.label ?? 'Choose';
@@ -74,11 +75,23 @@ export function SelectField<T>({ label, value, options, search, onChange }: Prop
     ? { top: insets.top + BUTTON_HEIGHT, height: windowHeight }
     : { height: computeMenuHeight(options, fontScale, windowHeight) };
 
+  /** A menu that opens with the keyboard up is positioned above it, and jumps when it hides. */
+  function deferUntilKeyboardHides(): void {
+    if (!Keyboard.isVisible()) return;
+    dropdownRef.current?.closeDropdown();
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      subscription.remove();
+      requestAnimationFrame(() => dropdownRef.current?.openDropdown());
+    });
+    Keyboard.dismiss();
+  }
+
   // The library copies the props of each root View below onto its own touchable.
   function renderButton(): ReactNode {
     return (
       <View
-        accessibilityRole="combobox"
+        accessibilityRole="button"
+        accessibilityHint="Opens a list of choices"
         accessibilityLabel={`${label}, ${valueText}`}
         style={fieldStyle}
       >
@@ -111,9 +124,10 @@ export function SelectField<T>({ label, value, options, search, onChange }: Prop
 
   return (
     <SelectDropdown
+      ref={dropdownRef}
       data={search && matches.length === 0 ? search.fallbackOptions : matches}
       onSelect={(option: SelectOption<T>) => onChange(option.value)}
-      onFocus={Keyboard.dismiss}
+      onFocus={deferUntilKeyboardHides}
       onBlur={() => setQuery('')}
       renderButton={renderButton}
       renderItem={renderOption}

@@ -22,6 +22,8 @@ interface Props {
   flow: number | undefined;
   inkColor: string;
   size: keyof typeof RING_SIZES;
+  /** The parent's accessibility label states the score, so the ring is no stop of its own. */
+  isLabeledByParent?: boolean;
   /** Called once, on mount. A list returns false while it mounts rows because of scrolling. */
   shouldAnimateOnMount?: () => boolean;
 }
@@ -30,6 +32,7 @@ export function ScoreRing({
   flow,
   inkColor,
   size,
+  isLabeledByParent = false,
   shouldAnimateOnMount = () => true,
 }: Props): ReactNode {
   const { diameter, strokeWidth, fontSize } = RING_SIZES[size];
@@ -50,7 +53,7 @@ export function ScoreRing({
 
   return (
     <View
-      accessible
+      accessible={!isLabeledByParent}
       role="img"
       aria-label={flow === undefined ? 'No score' : `Score ${flow} out of 100`}
       style={[styles.ring, { width: diameter, height: diameter, backgroundColor: `${color}12` }]}

@@ -68,6 +68,7 @@ export function FillSection({ combo }: { combo: Combo }): ReactNode {
           icon="water-sync"
           color="primary"
           title="Cleaned and refilled"
+          description={combo.inkedOn === today ? 'Already inked today' : undefined}
           onPress={() => refillPen(combo)}
         />
         <ListRow

@@ -14,6 +14,7 @@ import {
   type InkSuggestion,
   type Suggestion,
 } from '../../utils/search/suggesters';
+import { isSameProduct } from '../../utils/search/textMatching';
 import { useAppSelector } from '../common/storeHooks';
 import { getTextFieldProps } from './getTextFieldProps';
 
@@ -71,7 +72,8 @@ export function NameFields({ form, scroller, userChoices }: Props): ReactNode {
   function selectInk(ink: InkSuggestion): void {
     setSuggestedField(undefined);
     // The attributes that a combo already has for this ink are the user's too.
-    const { inkType, wetness, inkColor } = ink.name === initialValues.ink ? initialValues : ink;
+    const isInitialInk = isSameProduct(ink.name, initialValues.ink);
+    const { inkType, wetness, inkColor } = isInitialInk ? initialValues : ink;
     void form.setValues({ ...values, ink: ink.name, inkType, wetness, inkColor, ...userChoices });
     Keyboard.dismiss();
   }

@@ -1,5 +1,5 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
@@ -14,6 +14,13 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode
     Keyboard.dismiss();
     setBlockedAction(data.action);
   });
+
+  // After a blocked back swipe on iOS, the navigator refocuses the input, under the dialog.
+  useEffect(() => {
+    if (!blockedAction) return undefined;
+    const subscription = Keyboard.addListener('keyboardWillShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, [blockedAction]);
 
   function discardChanges(): void {
     setBlockedAction(undefined);

@@ -37,8 +37,11 @@ export function useCareActions(): CareActions {
         const result = await runAction(wasUsedToday ? removeTodaysUse(combo.id) : logUse(combo.id));
         if (!result) return;
         const title = getComboTitle(combo);
+        const hadNote = result.value.some((entry) => entry.date === today && entry.note);
         offerUndo(
-          wasUsedToday ? `Removed today’s use of ${title}` : `Wrote with ${title} today`,
+          wasUsedToday
+            ? `Removed today’s ${hadNote ? 'note and use' : 'use'} of ${title}`
+            : `Wrote with ${title} today`,
           restoreUsage(combo.id, result.value),
         );
       },

@@ -68,7 +68,7 @@ export function ForecastRow({ entry: { date, day }, isToday, inkColor, scale }: 
                 {formatHumidity(day.conditions.rhPct)}
               </AppText>
             </Row>
-            <Row gap="xs" style={[styles.flexible, { flexBasis: 110 * fontScale }]}>
+            <Row gap="xs" style={[styles.temperatures, { flexBasis: 110 * fontScale }]}>
               <AppText
                 variant="caption"
                 color="textMuted"
@@ -103,7 +103,7 @@ export function ForecastRow({ entry: { date, day }, isToday, inkColor, scale }: 
           No forecast for this day
         </AppText>
       )}
-      <ScoreRing size="small" flow={day?.score.flow} inkColor={inkColor} />
+      <ScoreRing isLabeledByParent size="small" flow={day?.score.flow} inkColor={inkColor} />
     </Row>
   );
 }
@@ -112,5 +112,6 @@ const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingVertical: 9 },
   readings: { flexWrap: 'wrap' },
   flexible: { flexGrow: 1, flexShrink: 1 },
+  temperatures: { flexGrow: 1, maxWidth: '100%' },
   minimum: { textAlign: 'right' },
 });

@@ -5,17 +5,20 @@ import { ListCard } from '../../components/base/ListCard';
 import { ListRow } from '../../components/base/ListRow';
 import { Section } from '../../components/base/Section';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { useShowToast } from '../../components/feedback/ToastProvider';
 import { useAppNavigation } from '../common/navigation';
 import { useRunAction } from '../common/useRunAction';
 
 export function DataSettings(): ReactNode {
   const navigation = useAppNavigation();
   const runAction = useRunAction();
+  const showToast = useShowToast();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
-  function confirmDelete(): void {
+  async function confirmDelete(): Promise<void> {
     setIsConfirmingDelete(false);
-    void runAction(deleteAllData(), 'Couldn’t delete everything. Please try again.');
+    const failureMessage = 'Couldn’t delete everything. Please try again.';
+    if (await runAction(deleteAllData(), failureMessage)) showToast('All data deleted');
   }
 
   return (

@@ -1,7 +1,6 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
-import { subscribeToAlertTaps } from '../../actions/alerts/alertThunks';
 import { selectCombos } from '../../actions/combos/combosSlice';
 import { refreshWeather } from '../../actions/weather/weatherThunks';
 import { Button } from '../../components/base/Button';
@@ -19,6 +18,7 @@ import { RankingLock } from './RankingLock';
 import { SearchHeader } from './SearchHeader';
 import { TodayHeader } from './TodayHeader';
 import { TodayListHeader } from './TodayListHeader';
+import { useSearchQuery } from './useSearchQuery';
 
 export function TodayScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -27,10 +27,7 @@ export function TodayScreen(): ReactNode {
   const openNewComboForm = useOpenNewComboForm();
   const hasCombos = useAppSelector((state) => selectCombos(state).length > 0);
   const [isRefreshing, runExclusively] = useExclusiveTask();
-  const [query, setQuery] = useState<string>();
-
-  // A search would hide the combo that the tapped alert names.
-  useEffect(() => dispatch(subscribeToAlertTaps(() => setQuery(undefined))), [dispatch]);
+  const [query, setQuery] = useSearchQuery();
 
   if (query !== undefined) {
     return (

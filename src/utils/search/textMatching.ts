@@ -22,3 +22,13 @@ export function getSearchKey(text: string): string {
 export function hasAllWords(searchKey: string, queryWords: readonly string[]): boolean {
   return queryWords.every((word) => searchKey.includes(word));
 }
+
+/** Tests whether one name holds every word of the other, as "Pilot Kon-peki" does of "kon peki". */
+export function isSameProduct(firstName: string, secondName: string): boolean {
+  const firstWords = splitSearchWords(firstName);
+  const secondWords = splitSearchWords(secondName);
+  if (firstWords.length === 0 || secondWords.length === 0) return false;
+  return (
+    hasAllWords(firstWords.join(''), secondWords) || hasAllWords(secondWords.join(''), firstWords)
+  );
+}
