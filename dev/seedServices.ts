@@ -9,7 +9,7 @@ import { COMBOS_KEY, SETTINGS_KEY, WEATHER_KEY } from '../src/utils/storage/stor
 import { writeValue } from '../src/utils/storage/storedValues';
 import { writeUsage } from '../src/utils/storage/usageStorage';
 import type { FakeServices } from './fakes/createFakeServices';
-import { buildSampleForecast, DRY_AIR } from './samples/sampleWeather';
+import { buildSampleForecast, DRY_CONDITIONS } from './samples/sampleWeather';
 
 export interface Seed {
   combos?: Combo[];
@@ -58,7 +58,7 @@ function buildWeatherCache(
 export async function seedServices(services: FakeServices, seed: Seed = {}): Promise<void> {
   const { storage } = services;
   const settings = { ...ONBOARDED_SETTINGS, ...seed.settings };
-  services.weatherSource.conditions = seed.conditions ?? DRY_AIR;
+  services.weatherSource.conditions = seed.conditions ?? DRY_CONDITIONS;
   services.setOffline(seed.isOffline ?? false);
   await services.billing.setEntitlement(settings.isPro);
 

@@ -2,7 +2,7 @@ import { getDateAtOffset } from '../../src/utils/domain/localDate';
 import type { Conditions, Coordinates } from '../../src/utils/domain/weather';
 import { getSearchKey } from '../../src/utils/search/textMatching';
 import type { Clock, WeatherSource } from '../../src/utils/services';
-import { buildSampleForecast, DRY_AIR, SAMPLE_CITIES } from '../samples/sampleWeather';
+import { buildSampleForecast, DRY_CONDITIONS, SAMPLE_CITIES } from '../samples/sampleWeather';
 
 export interface FakeWeatherSource extends WeatherSource {
   conditions: Conditions;
@@ -21,7 +21,7 @@ export function createFakeWeatherSource(clock: Clock): FakeWeatherSource {
   }
 
   const source: FakeWeatherSource = {
-    conditions: DRY_AIR,
+    conditions: DRY_CONDITIONS,
     utcOffsetSeconds: -60 * new Date(clock.getTimeMs()).getTimezoneOffset(),
     isFailing: false,
     waitForResponse: () => Promise.resolve(),

@@ -2,11 +2,11 @@ import { addDays, type LocalDate } from '../../src/utils/domain/localDate';
 import type { City, Conditions, DailyForecast } from '../../src/utils/domain/weather';
 import { computeDewPoint } from '../../src/utils/scoring/estimateIndoorConditions';
 
-export const DRY_AIR: Conditions = { tempC: 28, rhPct: 30, dewPointC: 8.8 };
-export const MILD_AIR: Conditions = { tempC: 18, rhPct: 55, dewPointC: 8.8 };
-export const HUMID_AIR: Conditions = { tempC: 22, rhPct: 90, dewPointC: 20.3 };
-export const WINTER_AIR: Conditions = { tempC: 5, rhPct: 85, dewPointC: 2.7 };
-export const FREEZING_AIR: Conditions = { tempC: -20, rhPct: 68, dewPointC: -24.4 };
+export const DRY_CONDITIONS: Conditions = { tempC: 28, rhPct: 30, dewPointC: 8.8 };
+export const MILD_CONDITIONS: Conditions = { tempC: 18, rhPct: 55, dewPointC: 8.8 };
+export const HUMID_CONDITIONS: Conditions = { tempC: 22, rhPct: 90, dewPointC: 20.3 };
+export const WINTER_CONDITIONS: Conditions = { tempC: 5, rhPct: 85, dewPointC: 2.7 };
+export const FREEZING_CONDITIONS: Conditions = { tempC: -20, rhPct: 68, dewPointC: -24.4 };
 
 export const LEEDS: City = {
   name: 'Leeds',

@@ -1,5 +1,5 @@
 import { FREE_SAMPLES, LONG_NAME_SAMPLES, PRO_SAMPLES } from '../samples/sampleCombos';
-import { FREEZING_AIR, HUMID_AIR } from '../samples/sampleWeather';
+import { FREEZING_CONDITIONS, HUMID_CONDITIONS } from '../samples/sampleWeather';
 import { createScenario, PRO_SEED, type Scenario } from './createScenario';
 
 const IDLE_SAMPLES = FREE_SAMPLES.map((sample) => ({
@@ -7,7 +7,11 @@ const IDLE_SAMPLES = FREE_SAMPLES.map((sample) => ({
   inkedDaysAgo: 16,
   usedDaysAgo: 5,
 }));
-const LONG_NAME_SEED = { samples: LONG_NAME_SAMPLES, hasHistory: true, conditions: FREEZING_AIR };
+const LONG_NAME_SEED = {
+  samples: LONG_NAME_SAMPLES,
+  hasHistory: true,
+  conditions: FREEZING_CONDITIONS,
+};
 
 export const COLLECTION_SCENARIOS: Record<string, Scenario> = {
   empty: createScenario({ samples: [] }),
@@ -25,7 +29,7 @@ export const COLLECTION_SCENARIOS: Record<string, Scenario> = {
       putAwayOn: '2026-12-20',
     })),
   }),
-  notes: createScenario({ hasHistory: true, conditions: HUMID_AIR }),
+  notes: createScenario({ hasHistory: true, conditions: HUMID_CONDITIONS }),
   'long-names': createScenario({ ...LONG_NAME_SEED, settings: { isPro: true } }),
   fahrenheit: createScenario({ ...LONG_NAME_SEED, settings: { isPro: true, unit: 'F' } }),
 };

@@ -1,15 +1,15 @@
 import { waitIndefinitely, waitMs } from '../fakes/delays';
-import { HUMID_AIR, MILD_AIR, WINTER_AIR } from '../samples/sampleWeather';
+import { HUMID_CONDITIONS, MILD_CONDITIONS, WINTER_CONDITIONS } from '../samples/sampleWeather';
 import { createScenario, PRO_SEED, type Scenario } from './createScenario';
 
 const DAY_MINUTES = 24 * 60;
 
 export const WEATHER_SCENARIOS: Record<string, Scenario> = {
   dry: createScenario({}),
-  mild: createScenario({ conditions: MILD_AIR }),
-  humid: createScenario({ conditions: HUMID_AIR }),
-  cold: createScenario({ conditions: WINTER_AIR }),
-  indoors: createScenario({ conditions: WINTER_AIR, settings: { environment: 'indoors' } }),
+  mild: createScenario({ conditions: MILD_CONDITIONS }),
+  humid: createScenario({ conditions: HUMID_CONDITIONS }),
+  cold: createScenario({ conditions: WINTER_CONDITIONS }),
+  indoors: createScenario({ conditions: WINTER_CONDITIONS, settings: { environment: 'indoors' } }),
   offline: createScenario({ isOffline: true, weatherAgeMinutes: DAY_MINUTES }),
   'no-weather': createScenario({
     ...PRO_SEED,

@@ -47,7 +47,7 @@ const TOPICS = [
 export function AboutScreen(): ReactNode {
   return (
     <Screen header={<NavigationHeader title="About the scores" />}>
-      <HeroCard airType="mild">
+      <HeroCard weatherType="mild">
         <Column gap="sm">
           <AppText role="heading" variant="headline" color="onHero">
             Expect scores from the low 30s to the mid 60s.

@@ -46,14 +46,14 @@ export function buildAppElement(services: TestServices) {
 }
 
 /** Runs `callback`, then the promises, effects and animations that follow from it. */
-export async function runAndSettle(callback: () => unknown = () => {}) {
+export async function runInteraction(callback: () => unknown = () => {}) {
   await act(async () => void callback());
   await act(() => jest.advanceTimersByTimeAsync(SETTLE_TIME_MS));
 }
 
 export async function renderApp(services = createTestServices()) {
   render(buildAppElement(services));
-  await runAndSettle();
+  await runInteraction();
   return services;
 }
 
@@ -92,14 +92,14 @@ export function getAlert(name: string | RegExp) {
 export async function pressControls(...names: (string | RegExp)[]) {
   for (const name of names) {
     const control = getControl(name);
-    await runAndSettle(() => fireEvent.press(control));
+    await runInteraction(() => fireEvent.press(control));
   }
 }
 
 /** Presses the control twice before the next render. */
 export async function doubleTapControl(name: string | RegExp) {
   const control = getControl(name);
-  await runAndSettle(() => {
+  await runInteraction(() => {
     fireEvent.press(control);
     fireEvent.press(control);
   });
@@ -107,12 +107,12 @@ export async function doubleTapControl(name: string | RegExp) {
 
 export async function fillField(label: string, text: string) {
   const field = screen.getByLabelText(label);
-  await runAndSettle(() => fireEvent.changeText(field, text));
+  await runInteraction(() => fireEvent.changeText(field, text));
 }
 
 export async function pullToRefresh() {
   const refreshControl = screen.UNSAFE_getByType(RefreshControl);
-  await runAndSettle(() => fireEvent(refreshControl, 'refresh'));
+  await runInteraction(() => fireEvent(refreshControl, 'refresh'));
 }
 
 /** Returns the sentence that a screen reader speaks for each scored card on Today, in order. */
@@ -127,7 +127,7 @@ export function getOption(name: string | RegExp) {
 /** Presses an option of the picker that is open. */
 export async function pressOption(name: string | RegExp) {
   const option = getOption(name);
-  await runAndSettle(() => fireEvent.press(option));
+  await runInteraction(() => fireEvent.press(option));
 }
 
 export async function selectOption(fieldLabel: string, optionName: string | RegExp) {
@@ -136,5 +136,5 @@ export async function selectOption(fieldLabel: string, optionName: string | RegE
 }
 
 export function setTime(services: TestServices, time: string) {
-  return runAndSettle(() => services.clock.setTime(time));
+  return runInteraction(() => services.clock.setTime(time));
 }

@@ -1,4 +1,4 @@
-import { HUMID_AIR, WINTER_AIR } from '../../dev/samples/sampleWeather';
+import { HUMID_CONDITIONS, WINTER_CONDITIONS } from '../../dev/samples/sampleWeather';
 import { type Seed, seedServices } from '../../dev/seedServices';
 import { enableMorningAlert } from '../../src/actions/alerts/alertThunks';
 import { deleteCombo, putAwayCombo } from '../../src/actions/combos/comboThunks';
@@ -33,7 +33,7 @@ async function launchWithAlert(seed: Seed = {}) {
   store.dispatch(subscribeToDeviceEvents());
 }
 
-async function dispatchAndFlush(thunk: AsyncAppThunk<unknown>) {
+async function dispatchAction(thunk: AsyncAppThunk<unknown>) {
   await store.dispatch(thunk);
   await flushPromises();
 }
@@ -50,7 +50,7 @@ describe('enabling the alert', () => {
   it('schedules 30 mornings', async () => {
     await launchWithAlert({ settings: { alertOn: false } });
 
-    await dispatchAndFlush(enableMorningAlert());
+    await dispatchAction(enableMorningAlert());
 
     expect(listAlertTimes()).toHaveLength(30);
   });
@@ -59,7 +59,7 @@ describe('enabling the alert', () => {
     await launchWithAlert({ settings: { alertOn: false } });
     services.alertScheduler.isPermissionGranted = false;
 
-    await dispatchAndFlush(enableMorningAlert());
+    await dispatchAction(enableMorningAlert());
 
     expect(selectSettings(store.getState()).alertOn).toBe(false);
     expect(listAlertTimes()).toEqual([]);
@@ -73,7 +73,7 @@ describe('alert times', () => {
   ])('starts %s', async (_, alertTime, expected) => {
     await launchWithAlert();
 
-    await dispatchAndFlush(updateSettings({ alertTime }));
+    await dispatchAction(updateSettings({ alertTime }));
 
     expect(listAlertTimes()[0]).toBe(expected);
   });
@@ -138,17 +138,17 @@ describe('alert text', () => {
 
   it('follows a new forecast', async () => {
     await launchWithAlert();
-    services.weatherSource.conditions = HUMID_AIR;
+    services.weatherSource.conditions = HUMID_CONDITIONS;
 
-    await dispatchAndFlush(refreshWeather('user'));
+    await dispatchAction(refreshWeather('user'));
 
     expect(listAlertBodies()[0]).toContain('score 47.');
   });
 
   it('follows the switch to Indoors', async () => {
-    await launchWithAlert({ conditions: WINTER_AIR });
+    await launchWithAlert({ conditions: WINTER_CONDITIONS });
 
-    await dispatchAndFlush(updateSettings({ environment: 'indoors' }));
+    await dispatchAction(updateSettings({ environment: 'indoors' }));
 
     expect(listAlertBodies()[0]).toContain('score 54.');
   });
@@ -165,7 +165,7 @@ describe('alert text', () => {
   ])('replaces a combo that was %s with the next best', async (_, thunk) => {
     await launchWithAlert({ combos: [SAFARI, PREPPY] });
 
-    await dispatchAndFlush(thunk);
+    await dispatchAction(thunk);
 
     expect(listAlertBodies()[0]).toBe('Best combo: Safari with Oxblood, score 53.');
     expect(listAlertBodies().join()).not.toContain('Preppy');
@@ -183,7 +183,7 @@ describe('alert text', () => {
   it('omits the attention line once the pen is used', async () => {
     await launchWithAlert({ combos: [{ ...SAFARI, inkedOn: '2027-06-10' }] });
 
-    await dispatchAndFlush(logUse('Safari'));
+    await dispatchAction(logUse('Safari'));
 
     expect(listAlertBodies()[0]).toBe('Best combo: Safari with Oxblood, score 53.');
   });
@@ -196,7 +196,7 @@ describe('cancellation', () => {
     ['turning the alert off', updateSettings({ alertOn: false })],
     ['Delete all data', deleteAllData()],
   ])('cancels every alert after %s', async (_, thunk) => {
-    await dispatchAndFlush(thunk);
+    await dispatchAction(thunk);
 
     expect(listAlertTimes()).toEqual([]);
   });
@@ -204,7 +204,7 @@ describe('cancellation', () => {
   it('cancels every alert after a lapse', async () => {
     await services.billing.setEntitlement(false);
 
-    await dispatchAndFlush(restorePurchases());
+    await dispatchAction(restorePurchases());
 
     expect(listAlertTimes()).toEqual([]);
   });
@@ -221,7 +221,7 @@ describe('cancellation', () => {
   it('keeps the alerts when Restore fails offline', async () => {
     services.setOffline(true);
 
-    await dispatchAndFlush(restorePurchases());
+    await dispatchAction(restorePurchases());
 
     expect(listAlertTimes()).toHaveLength(30);
   });

@@ -1,4 +1,4 @@
-import { DRY_AIR, WINTER_AIR } from '../../dev/samples/sampleWeather';
+import { DRY_CONDITIONS, WINTER_CONDITIONS } from '../../dev/samples/sampleWeather';
 import type { Seed } from '../../dev/seedServices';
 import { selectAttentionItems, selectTodayCombos } from '../../src/actions/combos/comboSelectors';
 import { selectComboById } from '../../src/actions/combos/combosSlice';
@@ -152,7 +152,10 @@ describe('Needs attention', () => {
     ['outside', []],
     ['indoors', ['idle']],
   ] as const)('after 4 winter days %s, lists %j', async (environment, expected) => {
-    const { store } = await launchWithCombos({ inkedOn: '2027-06-11' }, { conditions: WINTER_AIR });
+    const { store } = await launchWithCombos(
+      { inkedOn: '2027-06-11' },
+      { conditions: WINTER_CONDITIONS },
+    );
 
     await store.dispatch(updateSettings({ environment }));
 
@@ -170,10 +173,10 @@ describe('Needs attention', () => {
 
 describe('notes', () => {
   it.each<[string, Seed, unknown]>([
-    ['today’s outdoor conditions', {}, DRY_AIR],
+    ['today’s outdoor conditions', {}, DRY_CONDITIONS],
     [
       'the indoor estimate',
-      { conditions: WINTER_AIR, settings: { environment: 'indoors' } },
+      { conditions: WINTER_CONDITIONS, settings: { environment: 'indoors' } },
       { tempC: 21, rhPct: expect.closeTo(29.9, 1), dewPointC: 2.7 },
     ],
     [

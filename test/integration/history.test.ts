@@ -1,4 +1,4 @@
-import { HUMID_AIR, WINTER_AIR } from '../../dev/samples/sampleWeather';
+import { HUMID_CONDITIONS, WINTER_CONDITIONS } from '../../dev/samples/sampleWeather';
 import type { Seed } from '../../dev/seedServices';
 import {
   addCombos,
@@ -42,7 +42,7 @@ describe('recording after a fetch', () => {
   it('keeps only the latest record of a device-local date', async () => {
     const { services, store } = await launchWithSafari();
     services.clock.setTime('2027-06-15T23:59:00');
-    services.weatherSource.conditions = HUMID_AIR;
+    services.weatherSource.conditions = HUMID_CONDITIONS;
     services.weatherSource.utcOffsetSeconds = 9 * 3600;
 
     await store.dispatch(refreshWeather('user'));
@@ -111,7 +111,7 @@ describe('recording after a change', () => {
   });
 
   it('records the indoor estimate after switching to Indoors', async () => {
-    const { services, store } = await launchWithSafari({ conditions: WINTER_AIR });
+    const { services, store } = await launchWithSafari({ conditions: WINTER_CONDITIONS });
 
     await store.dispatch(updateSettings({ environment: 'indoors' }));
 
@@ -138,7 +138,7 @@ describe('a combo that is put away', () => {
   it('keeps its record from earlier on the same day', async () => {
     const { services, store } = await launchWithSafari({ combos: [SAFARI, ECO] });
     await store.dispatch(putAwayCombo('Eco'));
-    services.weatherSource.conditions = HUMID_AIR;
+    services.weatherSource.conditions = HUMID_CONDITIONS;
 
     await store.dispatch(refreshWeather('user'));
 

@@ -1,4 +1,4 @@
-import { HUMID_AIR } from '../../dev/samples/sampleWeather';
+import { HUMID_CONDITIONS } from '../../dev/samples/sampleWeather';
 import type { AppStore } from '../../src/actions/createStore';
 import { chooseCity, chooseDeviceLocation } from '../../src/actions/location/locationThunks';
 import { selectSettings } from '../../src/actions/settings/settingsSlice';
@@ -20,7 +20,7 @@ describe('manual mode', () => {
   });
 
   async function chooseTokyo() {
-    services.weatherSource.conditions = HUMID_AIR;
+    services.weatherSource.conditions = HUMID_CONDITIONS;
     await store.dispatch(chooseCity(TOKYO));
     await flushPromises();
   }

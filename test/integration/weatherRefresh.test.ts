@@ -1,5 +1,5 @@
 import { waitIndefinitely } from '../../dev/fakes/delays';
-import { DRY_AIR, HUMID_AIR } from '../../dev/samples/sampleWeather';
+import { DRY_CONDITIONS, HUMID_CONDITIONS } from '../../dev/samples/sampleWeather';
 import type { Seed } from '../../dev/seedServices';
 import { selectTodayCombos } from '../../src/actions/combos/comboSelectors';
 import { createStore } from '../../src/actions/createStore';
@@ -16,7 +16,7 @@ import { flushPromises, launchStore } from '../helpers/launchStore';
 async function launchBeforeWeatherChange(seed?: Seed) {
   const services = await createSeededServices({ combos: [buildCombo()], ...seed });
   const store = await launchStore(services);
-  services.weatherSource.conditions = HUMID_AIR;
+  services.weatherSource.conditions = HUMID_CONDITIONS;
   return { services, store };
 }
 
@@ -158,7 +158,7 @@ describe('unchanged weather', () => {
 describe('concurrent requests', () => {
   it('discards the response to a superseded request', async () => {
     const { services, store, completeRequest } = await launchWithPendingRequest();
-    services.weatherSource.conditions = { ...DRY_AIR, rhPct: 35 };
+    services.weatherSource.conditions = { ...DRY_CONDITIONS, rhPct: 35 };
     await store.dispatch(refreshWeather('user'));
 
     await completeRequest();

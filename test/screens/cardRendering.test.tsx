@@ -1,4 +1,4 @@
-import { HUMID_AIR } from '../../dev/samples/sampleWeather';
+import { HUMID_CONDITIONS } from '../../dev/samples/sampleWeather';
 import { buildCombo } from '../helpers/buildCombo';
 import { listRerenderedCards } from '../helpers/listRerenderedCards';
 import {
@@ -18,7 +18,7 @@ it('re-renders no card when the weather is unchanged', async () => {
 
 it('re-renders every card when the weather changes its score', async () => {
   const services = await renderSeededApp({ combos: COMBOS });
-  services.weatherSource.conditions = HUMID_AIR;
+  services.weatherSource.conditions = HUMID_CONDITIONS;
 
   expect(await listRerenderedCards(pullToRefresh)).toEqual(['Lamy Safari', 'TWSBI Eco']);
 });

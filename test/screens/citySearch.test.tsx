@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { waitIndefinitely } from '../../dev/fakes/delays';
-import { HUMID_AIR } from '../../dev/samples/sampleWeather';
+import { HUMID_CONDITIONS } from '../../dev/samples/sampleWeather';
 import { createDeferred } from '../helpers/createDeferred';
 import type { TestServices } from '../helpers/createTestServices';
 import {
@@ -13,7 +13,7 @@ import {
   pressControls,
   queryControl,
   renderSeededApp,
-  runAndSettle,
+  runInteraction,
 } from '../helpers/renderApp';
 
 async function openCitySearch() {
@@ -69,7 +69,7 @@ it('ignores the response to a superseded search', async () => {
   await searchCity('London');
   await searchCity('Tokyo');
 
-  await runAndSettle(firstResponse.resolve);
+  await runInteraction(firstResponse.resolve);
 
   expect(getControl('Tokyo, Japan')).toBeOnTheScreen();
   expect(queryControl(/^London/)).not.toBeOnTheScreen();
@@ -108,7 +108,7 @@ describe('choosing a city', () => {
   });
 
   it('shows its weather on Today', async () => {
-    services.weatherSource.conditions = HUMID_AIR;
+    services.weatherSource.conditions = HUMID_CONDITIONS;
 
     await pressControls('Tokyo, Japan', 'Back');
 

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { DRY_AIR, HUMID_AIR, WINTER_AIR } from '../../dev/samples/sampleWeather';
+import {
+  DRY_CONDITIONS,
+  HUMID_CONDITIONS,
+  WINTER_CONDITIONS,
+} from '../../dev/samples/sampleWeather';
 import { buildCombo } from '../helpers/buildCombo';
 import {
   doubleTapControl,
@@ -22,7 +26,7 @@ describe('for a free user', () => {
   });
 
   it('shows a tip for each axis of 60 or more', async () => {
-    await openComboDetail({ conditions: HUMID_AIR });
+    await openComboDetail({ conditions: HUMID_CONDITIONS });
 
     expect(screen.getByText(/^Allow extra drying time/)).toBeOnTheScreen();
     expect(screen.getByText('Choose less absorbent paper')).toBeOnTheScreen();
@@ -47,8 +51,8 @@ describe('for a free user', () => {
 
 describe('for a Pro user', () => {
   it.each([
-    ['Feathering 64 out of 100. Humidity 90% raises feathering', HUMID_AIR],
-    ['Feathering 40 out of 100. Humidity 30% lowers feathering', DRY_AIR],
+    ['Feathering 64 out of 100. Humidity 90% raises feathering', HUMID_CONDITIONS],
+    ['Feathering 40 out of 100. Humidity 30% lowers feathering', DRY_CONDITIONS],
     [
       'Drying time 60 out of 100. Air at 41°F lengthens drying time',
       { tempC: 5, rhPct: 50, dewPointC: -4.5 },
@@ -61,7 +65,7 @@ describe('for a Pro user', () => {
 
   it('takes the causes from the indoor estimate', async () => {
     await openComboDetail({
-      conditions: WINTER_AIR,
+      conditions: WINTER_CONDITIONS,
       settings: { isPro: true, environment: 'indoors' },
     });
 

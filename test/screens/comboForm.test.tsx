@@ -13,7 +13,7 @@ import {
   listCardLabels,
   pressControls,
   renderSeededApp,
-  runAndSettle,
+  runInteraction,
   selectOption,
 } from '../helpers/renderApp';
 import { failStorage, readStoredCombos } from './storageHelpers';
@@ -160,7 +160,7 @@ describe('a form with a pen and an ink', () => {
 
   if (Platform.OS === 'android') {
     it('asks before closing on the hardware back button', async () => {
-      await runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await runInteraction(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
       expect(getHeading('Discard changes?')).toBeOnTheScreen();
     });

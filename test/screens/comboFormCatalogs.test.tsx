@@ -10,7 +10,7 @@ import {
   pressOption,
   queryControl,
   renderSeededApp,
-  runAndSettle,
+  runInteraction,
   selectOption,
 } from '../helpers/renderApp';
 import { openComboDetail } from './openComboDetail';
@@ -113,7 +113,7 @@ describe('brand papers with Pro', () => {
   async function searchBrands(query: string) {
     await pressControls(/^Paper,/);
     const searchField = screen.getByPlaceholderText('Search brands');
-    await runAndSettle(() => fireEvent.changeText(searchField, query));
+    await runInteraction(() => fireEvent.changeText(searchField, query));
   }
 
   beforeEach(() => openNewForm({ settings: { isPro: true } }));

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { WINTER_AIR } from '../../dev/samples/sampleWeather';
+import { WINTER_CONDITIONS } from '../../dev/samples/sampleWeather';
 import type { Seed } from '../../dev/seedServices';
 import { getHeading, pressControls } from '../helpers/renderApp';
 import { openComboDetail } from './openComboDetail';
@@ -42,7 +42,7 @@ it('shows temperatures in the user’s unit', async () => {
 });
 
 it('scores the indoor estimate when Indoors is chosen', async () => {
-  await openForecast({ conditions: WINTER_AIR, settings: { environment: 'indoors' } });
+  await openForecast({ conditions: WINTER_CONDITIONS, settings: { environment: 'indoors' } });
 
   expect(screen.getByLabelText(/^Tuesday 15 June: score 54, humidity 30%/)).toBeOnTheScreen();
   expect(screen.getByText(/estimated for indoors/)).toBeOnTheScreen();

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { getOption, pressControls, renderSeededApp, runAndSettle } from '../helpers/renderApp';
+import { getOption, pressControls, renderSeededApp, runInteraction } from '../helpers/renderApp';
 
 const KEYBOARD_EVENT = { endCoordinates: { screenX: 0, screenY: 508, width: 390, height: 336 } };
 
 function emitKeyboardEvent(name: 'keyboardDidShow' | 'keyboardDidHide') {
-  return runAndSettle(() => DeviceEventEmitter.emit(name, KEYBOARD_EVENT));
+  return runInteraction(() => DeviceEventEmitter.emit(name, KEYBOARD_EVENT));
 }
 
 beforeEach(async () => {

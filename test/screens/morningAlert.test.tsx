@@ -10,7 +10,7 @@ import {
   pressControls,
   queryControl,
   renderSeededApp,
-  runAndSettle,
+  runInteraction,
 } from '../helpers/renderApp';
 
 const ALERT_SWITCH = /^Best combo each morning/;
@@ -78,7 +78,7 @@ describe('when the notification permission is denied', () => {
   it('clears the banner once the permission is granted in the system settings', async () => {
     services.alertScheduler.isPermissionGranted = true;
 
-    await runAndSettle(services.device.enterForeground);
+    await runInteraction(services.device.enterForeground);
 
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
@@ -89,7 +89,7 @@ it('shows as off after the permission is revoked in the system settings', async 
   await pressControls('Settings');
   alertScheduler.isPermissionGranted = false;
 
-  await runAndSettle(device.enterForeground);
+  await runInteraction(device.enterForeground);
 
   expect(getControl(ALERT_SWITCH)).not.toBeChecked();
 });
@@ -117,7 +117,7 @@ describe('a tap on the alert', () => {
     const { alertScheduler } = await renderSeededApp(ALERT_ON_SEED);
     await pressControls('Settings', 'About the scores');
 
-    await runAndSettle(alertScheduler.tapAlert);
+    await runInteraction(alertScheduler.tapAlert);
 
     expect(getHeading('Today')).toBeOnTheScreen();
   });
@@ -128,7 +128,7 @@ describe('a tap on the alert', () => {
     await pressControls('Search');
     await fillField('Pen, ink or paper', 'montblanc');
 
-    await runAndSettle(alertScheduler.tapAlert);
+    await runInteraction(alertScheduler.tapAlert);
 
     expect(getControl(/^Use today:/)).toBeOnTheScreen();
   });
@@ -138,7 +138,7 @@ describe('a tap on the alert', () => {
     await pressControls('Add combo');
     await fillField('Pen', 'Parker 51');
 
-    await runAndSettle(alertScheduler.tapAlert);
+    await runInteraction(alertScheduler.tapAlert);
 
     expect(getHeading('Discard changes?')).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { NativeDateTimePicker } from '../../src/components/inputs/NativeDateTimePicker';
 import { ThemeProvider } from '../../src/components/theme/ThemeProvider';
-import { pressControls, runAndSettle } from '../helpers/renderApp';
+import { pressControls, runInteraction } from '../helpers/renderApp';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -41,13 +41,13 @@ function getLibraryOptions() {
 }
 
 function selectDate() {
-  return runAndSettle(() => getLibraryOptions().onValueChange(CHANGE_EVENT, SELECTED_DATE));
+  return runInteraction(() => getLibraryOptions().onValueChange(CHANGE_EVENT, SELECTED_DATE));
 }
 
 beforeEach(async () => {
   jest.clearAllMocks();
   render(buildPickerElement(), { wrapper: ThemeProvider });
-  await runAndSettle();
+  await runInteraction();
 });
 
 it('passes mode, value and maximumDate to the platform’s picker', () => {
@@ -99,7 +99,7 @@ if (Platform.OS === 'android') {
   it('keeps the selection when its parent renders', async () => {
     await selectDate();
 
-    await runAndSettle(() => screen.rerender(buildPickerElement()));
+    await runInteraction(() => screen.rerender(buildPickerElement()));
 
     expect(getLibraryOptions().value).toEqual(SELECTED_DATE);
   });

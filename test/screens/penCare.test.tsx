@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { DRY_AIR, HUMID_AIR } from '../../dev/samples/sampleWeather';
+import { DRY_CONDITIONS, HUMID_CONDITIONS } from '../../dev/samples/sampleWeather';
 import type { Combo } from '../../src/utils/domain/combo';
 import type { WritingOutcome } from '../../src/utils/domain/usage';
 import { buildCombo } from '../helpers/buildCombo';
@@ -82,7 +82,7 @@ describe('"How did it write?"', () => {
   function buildHumidUsage(outcomes: WritingOutcome[]) {
     const entries = outcomes.map((outcome, index) => ({
       date: `2027-06-0${index + 1}`,
-      note: { outcome, conditions: HUMID_AIR },
+      note: { outcome, conditions: HUMID_CONDITIONS },
     }));
     return { 'Lamy Safari': entries };
   }
@@ -143,14 +143,14 @@ describe('"How did it write?"', () => {
   });
 
   it('states the pattern of the notes in similar humidity', async () => {
-    await openComboDetail({ conditions: HUMID_AIR, usage: FOUR_NOTES });
+    await openComboDetail({ conditions: HUMID_CONDITIONS, usage: FOUR_NOTES });
 
     expect(screen.getByText('In air this damp, it feathered 3 times out of 4.')).toBeOnTheScreen();
   });
 
   it.each([
-    ['two notes', HUMID_AIR, buildHumidUsage(['feathered', 'feathered'])],
-    ['notes in different humidity', DRY_AIR, FOUR_NOTES],
+    ['two notes', HUMID_CONDITIONS, buildHumidUsage(['feathered', 'feathered'])],
+    ['notes in different humidity', DRY_CONDITIONS, FOUR_NOTES],
   ])('states no pattern for %s', async (_description, conditions, usage) => {
     await openComboDetail({ conditions, usage });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { HUMID_AIR, WINTER_AIR } from '../../dev/samples/sampleWeather';
+import { HUMID_CONDITIONS, WINTER_CONDITIONS } from '../../dev/samples/sampleWeather';
 import type { Seed } from '../../dev/seedServices';
 import { buildCombo } from '../helpers/buildCombo';
 import type { TestServices } from '../helpers/createTestServices';
@@ -49,7 +49,10 @@ describe('the indoor estimate', () => {
     ['Raise room temperature', 'C', 'Est. room 22°C'],
     ['Lower room temperature', 'F', 'Est. room 69°F'],
   ] as const)('follows "%s" by 1 °%s', async (controlName, unit, expectedLabel) => {
-    await openSettings({ conditions: WINTER_AIR, settings: { environment: 'indoors', unit } });
+    await openSettings({
+      conditions: WINTER_CONDITIONS,
+      settings: { environment: 'indoors', unit },
+    });
 
     await pressControls(controlName, 'Back');
 
@@ -57,7 +60,7 @@ describe('the indoor estimate', () => {
   });
 
   it('is capped at 60% humidity with air conditioning', async () => {
-    await openSettings({ conditions: HUMID_AIR, settings: { environment: 'indoors' } });
+    await openSettings({ conditions: HUMID_CONDITIONS, settings: { environment: 'indoors' } });
 
     await pressControls('Air conditioning', 'Back');
 

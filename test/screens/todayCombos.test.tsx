@@ -12,7 +12,7 @@ import {
   queryControl,
   relaunchApp,
   renderSeededApp,
-  runAndSettle,
+  runInteraction,
 } from '../helpers/renderApp';
 import { failStorage } from './storageHelpers';
 
@@ -187,7 +187,7 @@ describe('searching 9 combos', () => {
 
   if (Platform.OS === 'android') {
     it('closes the search on the hardware back button', async () => {
-      await runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await runInteraction(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
       expect(getHeading('Today')).toBeOnTheScreen();
     });

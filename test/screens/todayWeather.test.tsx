@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { waitIndefinitely } from '../../dev/fakes/delays';
-import { HUMID_AIR, WINTER_AIR } from '../../dev/samples/sampleWeather';
+import { HUMID_CONDITIONS, WINTER_CONDITIONS } from '../../dev/samples/sampleWeather';
 import { buildCombo } from '../helpers/buildCombo';
 import type { TestServices } from '../helpers/createTestServices';
 import {
@@ -15,7 +15,7 @@ import {
   relaunchApp,
   renderApp,
   renderSeededApp,
-  runAndSettle,
+  runInteraction,
   setTime,
 } from '../helpers/renderApp';
 
@@ -26,7 +26,7 @@ function suspendWeatherResponses({ weatherSource }: TestServices) {
 }
 
 it('opens the weather card with a sentence about the air', async () => {
-  await renderSeededApp({ conditions: HUMID_AIR });
+  await renderSeededApp({ conditions: HUMID_CONDITIONS });
 
   expect(screen.getByText(/^Damp air\. /)).toBeOnTheScreen();
 });
@@ -116,7 +116,7 @@ describe('refreshing', () => {
     ['a tap on "Last updated"', () => pressControls(/^Last updated/)],
   ])('rescores the cards on %s', async (_trigger, refreshWeather) => {
     const { weatherSource } = await renderSeededApp(ONE_COMBO);
-    weatherSource.conditions = HUMID_AIR;
+    weatherSource.conditions = HUMID_CONDITIONS;
 
     await refreshWeather();
 
@@ -127,7 +127,7 @@ describe('refreshing', () => {
     const services = await renderSeededApp();
     await setTime(services, '2027-06-15T09:00');
 
-    await runAndSettle(services.device.enterForeground);
+    await runInteraction(services.device.enterForeground);
 
     expect(screen.getByText('Last updated 09:00')).toBeOnTheScreen();
   });
@@ -157,7 +157,7 @@ describe('after the location permission is revoked', () => {
 });
 
 describe('the Outside / Indoors switch at 5 °C and 85%', () => {
-  const WINTER_SEED = { ...ONE_COMBO, conditions: WINTER_AIR };
+  const WINTER_SEED = { ...ONE_COMBO, conditions: WINTER_CONDITIONS };
 
   it('defaults to Outside', async () => {
     await renderSeededApp(WINTER_SEED);

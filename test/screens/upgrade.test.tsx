@@ -14,7 +14,7 @@ import {
   queryControl,
   relaunchApp,
   renderSeededApp,
-  runAndSettle,
+  runInteraction,
 } from '../helpers/renderApp';
 import { openComboDetail } from './openComboDetail';
 
@@ -126,7 +126,7 @@ describe('opened from Detail', () => {
     await openUpgrade();
     await pressControls(BUY_BUTTON, 'Close');
 
-    await runAndSettle(purchase.resolve);
+    await runInteraction(purchase.resolve);
 
     expect(screen.getByLabelText(UNLOCKED_AXIS)).toBeOnTheScreen();
   });
@@ -186,7 +186,7 @@ it.each([
   });
   await pressControls(...controlNames);
 
-  await runAndSettle(() => entitlement.resolve('notEntitled'));
+  await runInteraction(() => entitlement.resolve('notEntitled'));
 
   expect(getHeading(heading)).toBeOnTheScreen();
 });

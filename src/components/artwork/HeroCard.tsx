@@ -2,21 +2,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import type { AirType } from '../../utils/scoring/summarizeAir';
-import { AIR_TINTS } from '../theme/colors';
+import type { WeatherType } from '../../utils/scoring/summarizeConditions';
+import { WEATHER_TINTS } from '../theme/colors';
 import { RADII, SPACING } from '../theme/layout';
-import { AirArtwork } from './AirArtwork';
+import { WeatherArtwork } from './WeatherArtwork';
 
 interface Props extends ViewProps {
-  airType?: AirType;
+  weatherType?: WeatherType;
 }
 
 /** The dark card at the top of a screen. Its text uses the `onHero` colours. */
-export function HeroCard({ airType = 'dry', style, children }: Props): ReactNode {
-  const backgroundColor = AIR_TINTS[airType][useTheme().dark ? 'dark' : 'light'];
+export function HeroCard({ weatherType = 'dry', style, children }: Props): ReactNode {
+  const backgroundColor = WEATHER_TINTS[weatherType][useTheme().dark ? 'dark' : 'light'];
   return (
     <View style={[styles.card, { backgroundColor }, style]}>
-      <AirArtwork airType={airType} />
+      <WeatherArtwork weatherType={weatherType} />
       {children}
     </View>
   );

@@ -12,7 +12,7 @@ interface Props<T> extends PropsWithChildren {
 const INITIAL_ROW_COUNT = 8;
 const PAGE_ROW_COUNT = 25;
 
-/** A list inside a scrolling screen. It starts short, so that the sections below stay in reach. */
+/** A list inside a scrolling screen. It shows `INITIAL_ROW_COUNT` rows until the user asks for more. */
 export function PagedListCard<T>({ items, renderItem, children }: Props<T>): ReactNode {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (

@@ -25,7 +25,7 @@ interface Props extends ComboCardSummaryProps {
   onToggleUse: (combo: Combo) => void;
 }
 
-/** With less room than this, the tip takes a line of its own. */
+/** Below this width, the tip takes a line of its own. */
 const TIP_MIN_WIDTH = 150;
 
 function formatAccessibilityLabel({ combo, flow, tip, isRecommended }: Props): string {

@@ -19,7 +19,7 @@ interface Props {
   action?: ButtonAction;
 }
 
-/** With less room than this for the message, the action moves below it. */
+/** Below this message width, the action moves below it. */
 const MESSAGE_MIN_WIDTH = 130;
 
 export function Banner({

@@ -8,7 +8,7 @@ export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** A themed input without a border. Autocorrection is off, because it mangles product names. */
+/** A themed input without a border. Autocorrection is off, because it alters product names. */
 export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactNode {
   const colors = useColors();
   return (

@@ -1,4 +1,4 @@
-import type { AirType } from '../../utils/scoring/summarizeAir';
+import type { WeatherType } from '../../utils/scoring/summarizeConditions';
 
 export const LIGHT_COLORS = {
   background: '#F7F3EA',
@@ -61,7 +61,7 @@ export const DARK_COLORS: Colors = {
 };
 
 /** The weather card's background. Each keeps `onHeroMuted` text above 4.5:1 in both themes. */
-export const AIR_TINTS: Record<AirType, { light: string; dark: string }> = {
+export const WEATHER_TINTS: Record<WeatherType, { light: string; dark: string }> = {
   dry: { light: LIGHT_COLORS.hero, dark: DARK_COLORS.hero },
   mild: { light: '#2A2F5C', dark: '#2B305C' },
   damp: { light: '#143C47', dark: '#163E49' },

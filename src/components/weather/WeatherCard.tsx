@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, TouchableOpacity } from 'react-native';
 
 import type { Environment, TemperatureUnit } from '../../utils/domain/settings';
 import type { Conditions } from '../../utils/domain/weather';
-import { summarizeAir } from '../../utils/scoring/summarizeAir';
+import { summarizeConditions } from '../../utils/scoring/summarizeConditions';
 import { HeroCard } from '../artwork/HeroCard';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
@@ -36,9 +36,9 @@ export function WeatherCard(props: Props): ReactNode {
   const colors = useColors();
   const isCompact = useIsCompact();
   const fontScale = useFontScale();
-  const { airType, headline } = summarizeAir(props.conditions);
+  const { weatherType, headline } = summarizeConditions(props.conditions);
   return (
-    <HeroCard airType={airType} style={styles.card}>
+    <HeroCard weatherType={weatherType} style={styles.card}>
       <Row gap="xs">
         <Icon name="map-marker-outline" size={15} color="onHeroMuted" />
         <AppText

@@ -21,14 +21,17 @@ export function useCareActions(): CareActions {
   const today = useAppSelector(selectToday);
 
   return useMemo(() => {
-    function offerUndo(message: string, undoThunk: AsyncAppThunk<unknown>): void {
+    function showUndoToast(message: string, undoThunk: AsyncAppThunk<unknown>): void {
       showToast(message, { label: 'Undo', onPress: () => runAction(undoThunk) });
     }
 
     async function changeFill(combo: Combo, thunk: AsyncAppThunk, status: string): Promise<void> {
       if (!(await runAction(thunk))) return;
       const { id, inkedOn, putAwayOn } = combo;
-      offerUndo(`${getComboTitle(combo)} is ${status}`, updateCombo(id, { inkedOn, putAwayOn }));
+      showUndoToast(
+        `${getComboTitle(combo)} is ${status}`,
+        updateCombo(id, { inkedOn, putAwayOn }),
+      );
     }
 
     return {
@@ -38,7 +41,7 @@ export function useCareActions(): CareActions {
         if (!result) return;
         const title = getComboTitle(combo);
         const hadNote = result.value.some((entry) => entry.date === today && entry.note);
-        offerUndo(
+        showUndoToast(
           wasUsedToday
             ? `Removed today’s ${hadNote ? 'note and use' : 'use'} of ${title}`
             : `Wrote with ${title} today`,

@@ -19,7 +19,7 @@ export function ProSettings(): ReactNode {
   const isPro = useAppSelector(selectIsPro);
   const [isRestoring, runExclusively] = useExclusiveTask();
 
-  async function restoreAndReport(): Promise<void> {
+  async function submitRestore(): Promise<void> {
     showToast(RESTORE_MESSAGES[await dispatch(restorePurchases())]);
   }
 
@@ -51,7 +51,7 @@ export function ProSettings(): ReactNode {
           icon="restore"
           title="Restore purchases"
           value={isRestoring ? 'Checking…' : undefined}
-          onPress={() => runExclusively(restoreAndReport)}
+          onPress={() => runExclusively(submitRestore)}
         />
       </ListCard>
     </Section>

@@ -28,14 +28,14 @@ export function PurchaseControls({
   const [isRestoring, runRestore] = useExclusiveTask();
   const [outcomeMessage, setOutcomeMessage] = useState<string>();
 
-  async function buyAndReport(): Promise<void> {
+  async function submitPurchase(): Promise<void> {
     setOutcomeMessage(undefined);
     const outcome = await dispatch(buyPro());
     if (outcome === 'success') onUnlocked(PURCHASE_MESSAGES.success);
     else setOutcomeMessage(PURCHASE_MESSAGES[outcome]);
   }
 
-  async function restoreAndReport(): Promise<void> {
+  async function submitRestore(): Promise<void> {
     setOutcomeMessage(undefined);
     const outcome = await dispatch(restorePurchases());
     if (outcome === 'entitled') onUnlocked(RESTORE_MESSAGES.entitled);
@@ -52,7 +52,7 @@ export function PurchaseControls({
           label={`Buy Pro for ${price.text}`}
           isBusy={isBuying}
           isDisabled={isRestoring}
-          onPress={() => runPurchase(buyAndReport)}
+          onPress={() => runPurchase(submitPurchase)}
         />
       ) : (
         <Button
@@ -66,7 +66,7 @@ export function PurchaseControls({
         label="Restore"
         isBusy={isRestoring}
         isDisabled={isBuying}
-        onPress={() => runRestore(restoreAndReport)}
+        onPress={() => runRestore(submitRestore)}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { type AttentionItem, DEFAULT_IDLE_LIMIT_DAYS } from '../domain/attention';
 import type { Conditions } from '../domain/weather';
-import { getHumidityLevel } from '../scoring/summarizeAir';
+import { getHumidityLevel } from '../scoring/summarizeConditions';
 import { formatCount } from './formatCount';
 
 export function formatAttentionReason(item: AttentionItem, conditions?: Conditions): string {
@@ -11,8 +11,8 @@ export function formatAttentionReason(item: AttentionItem, conditions?: Conditio
   }
 
   // Heat, a fine nib or pigment ink can raise dryRisk when the air is not dry.
-  const isAirDry = conditions !== undefined && getHumidityLevel(conditions.rhPct) === 'dry';
-  return isAirDry
+  const isHumidityLow = conditions !== undefined && getHumidityLevel(conditions.rhPct) === 'dry';
+  return isHumidityLow
     ? `Unused for ${duration} in dry air. Write a few lines.`
     : `Unused for ${duration}, and quick to dry out. Write a few lines.`;
 }

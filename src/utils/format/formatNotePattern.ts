@@ -1,9 +1,9 @@
 import type { NotePattern } from '../domain/findNotePattern';
 import type { WritingOutcome } from '../domain/usage';
-import { getHumidityLevel, type HumidityLevel } from '../scoring/summarizeAir';
+import { getHumidityLevel, type HumidityLevel } from '../scoring/summarizeConditions';
 import { formatCount } from './formatCount';
 
-const AIR_PHRASES: Record<HumidityLevel, string> = {
+const HUMIDITY_PHRASES: Record<HumidityLevel, string> = {
   dry: 'In air this dry',
   mild: 'In air like this',
   damp: 'In air this damp',
@@ -19,7 +19,7 @@ const OUTCOME_PHRASES: Record<WritingOutcome, string> = {
 
 /** Returns, for example, "In air this damp, it feathered 3 times out of 4." */
 export function formatNotePattern(pattern: NotePattern, rhPct: number): string {
-  const air = AIR_PHRASES[getHumidityLevel(rhPct)];
+  const humidityPhrase = HUMIDITY_PHRASES[getHumidityLevel(rhPct)];
   const frequency = `${formatCount(pattern.outcomeCount, 'time')} out of ${pattern.noteCount}`;
-  return `${air}, it ${OUTCOME_PHRASES[pattern.outcome]} ${frequency}.`;
+  return `${humidityPhrase}, it ${OUTCOME_PHRASES[pattern.outcome]} ${frequency}.`;
 }

@@ -9,7 +9,7 @@ import { createBackupText, launchTestApp } from './support/testApp';
 
 type RemoveFault = () => void;
 
-function makeUnreadable({ storage }: TestServices, key: string): RemoveFault {
+function failStorageReads({ storage }: TestServices, key: string): RemoveFault {
   const { multiGet } = storage;
   storage.multiGet = async (keys) => {
     if (keys.includes(key)) throw new Error(`Injected read failure for key ${key}`);
@@ -25,7 +25,7 @@ function writeNewerVersion({ storage }: TestServices, key: string): RemoveFault 
 }
 
 describe.each([
-  { status: 'unreadable', injectFault: makeUnreadable },
+  { status: 'unreadable', injectFault: failStorageReads },
   { status: 'newerVersion', injectFault: writeNewerVersion },
 ])('read result $status', ({ status, injectFault }) => {
   describe.each(['inkvane:combos', 'inkvane:settings', 'inkvane:weather'])('for %s', (key) => {

@@ -1,4 +1,4 @@
-import { DRY_AIR, HUMID_AIR } from '../../../dev/samples/sampleWeather';
+import { DRY_CONDITIONS, HUMID_CONDITIONS } from '../../../dev/samples/sampleWeather';
 import {
   type AlertPlanInput,
   planMorningAlerts,
@@ -13,8 +13,8 @@ function planAlerts(overrides: Partial<AlertPlanInput> = {}) {
     alertTime: '07:30',
     inkedCombos: [buildCombo()],
     forecastDays: [
-      { date: '2027-06-15', conditions: DRY_AIR, tempMinC: 24, tempMaxC: 32 },
-      { date: '2027-06-16', conditions: HUMID_AIR, tempMinC: 18, tempMaxC: 26 },
+      { date: '2027-06-15', conditions: DRY_CONDITIONS, tempMinC: 24, tempMaxC: 32 },
+      { date: '2027-06-16', conditions: HUMID_CONDITIONS, tempMinC: 18, tempMaxC: 26 },
     ],
     utcOffsetSeconds: -7 * 3600,
     ...overrides,

@@ -1,4 +1,4 @@
-import { DRY_AIR } from '../../../dev/samples/sampleWeather';
+import { DRY_CONDITIONS } from '../../../dev/samples/sampleWeather';
 import { computePercentileRank } from '../../../src/utils/scoring/computePercentileRank';
 
 describe('computePercentileRank', () => {
@@ -10,10 +10,10 @@ describe('computePercentileRank', () => {
     ['equal to the highest generic score', 61, 99],
     ['above the generic range', 62, 100],
   ])('ranks a score %s', (_, flow, expected) => {
-    expect(computePercentileRank(flow, DRY_AIR).percentile).toBe(expected);
+    expect(computePercentileRank(flow, DRY_CONDITIONS).percentile).toBe(expected);
   });
 
   it('reports the range of the generic setups in the same weather', () => {
-    expect(computePercentileRank(70, DRY_AIR)).toMatchObject({ minFlow: 41, maxFlow: 61 });
+    expect(computePercentileRank(70, DRY_CONDITIONS)).toMatchObject({ minFlow: 41, maxFlow: 61 });
   });
 });

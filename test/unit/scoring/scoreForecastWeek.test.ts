@@ -1,4 +1,4 @@
-import { DRY_AIR, HUMID_AIR } from '../../../dev/samples/sampleWeather';
+import { DRY_CONDITIONS, HUMID_CONDITIONS } from '../../../dev/samples/sampleWeather';
 import type { Conditions } from '../../../src/utils/domain/weather';
 import { scoreForecastWeek } from '../../../src/utils/scoring/scoreForecastWeek';
 import { buildCombo } from '../../helpers/buildCombo';
@@ -15,7 +15,7 @@ function scoreWeek(conditionsByDate: Record<string, Conditions>) {
 
 describe('scoreForecastWeek', () => {
   it('lists only the seven dates from firstDate', () => {
-    const week = scoreWeek({ '2027-06-27': DRY_AIR, '2027-07-05': DRY_AIR });
+    const week = scoreWeek({ '2027-06-27': DRY_CONDITIONS, '2027-07-05': DRY_CONDITIONS });
 
     expect(week.map(({ date }) => date)).toEqual([
       '2027-06-28',
@@ -29,7 +29,7 @@ describe('scoreForecastWeek', () => {
   });
 
   it('keeps an unscored row for a day without data', () => {
-    const week = scoreWeek({ '2027-06-28': DRY_AIR, '2027-06-30': HUMID_AIR });
+    const week = scoreWeek({ '2027-06-28': DRY_CONDITIONS, '2027-06-30': HUMID_CONDITIONS });
 
     expect(week.slice(0, 3).map(({ day }) => day?.score.flow)).toEqual([53, undefined, 47]);
   });
@@ -45,7 +45,7 @@ describe('scoreForecastWeek', () => {
   });
 
   it('names the higher of two high risks', () => {
-    const [{ day }] = scoreWeek({ '2027-06-28': HUMID_AIR });
+    const [{ day }] = scoreWeek({ '2027-06-28': HUMID_CONDITIONS });
 
     expect(day).toMatchObject({ score: { feather: 64, dryTime: 65 }, highRiskAxis: 'dryTime' });
   });

@@ -1,8 +1,8 @@
 import {
-  AIR_TINTS,
   type ColorName,
   DARK_COLORS,
   LIGHT_COLORS,
+  WEATHER_TINTS,
 } from '../../../src/components/theme/colors';
 import { computeContrastRatio } from './computeContrastRatio';
 
@@ -34,8 +34,8 @@ const TEXT_PAIRS = Object.entries(TEXT_NAMES_BY_BACKGROUND).flatMap(([background
   textNames.map((textName) => [textName, backgroundName]),
 );
 
-const TINT_PAIRS = Object.keys(AIR_TINTS).flatMap((airType) =>
-  HERO_TEXT_NAMES.map((textName) => [textName, airType]),
+const TINT_PAIRS = Object.keys(WEATHER_TINTS).flatMap((weatherType) =>
+  HERO_TEXT_NAMES.map((textName) => [textName, weatherType]),
 );
 
 describe.each([
@@ -48,8 +48,8 @@ describe.each([
     expect(ratio).toBeGreaterThanOrEqual(4.5);
   });
 
-  it.each(TINT_PAIRS)('%s reaches 4.5:1 on the %s air tint', (textName, airType) => {
-    const ratio = computeContrastRatio(colors[textName], AIR_TINTS[airType][scheme]);
+  it.each(TINT_PAIRS)('%s reaches 4.5:1 on the %s air tint', (textName, weatherType) => {
+    const ratio = computeContrastRatio(colors[textName], WEATHER_TINTS[weatherType][scheme]);
 
     expect(ratio).toBeGreaterThanOrEqual(4.5);
   });

@@ -31,7 +31,7 @@ function createNameArbitrary(maxLength: number) {
     .filter((name) => name !== '');
 }
 
-function makeOptional<T>(arbitrary: fc.Arbitrary<T>) {
+function createOptionalArbitrary<T>(arbitrary: fc.Arbitrary<T>) {
   return fc.option(arbitrary, { nil: undefined });
 }
 
@@ -41,17 +41,17 @@ const timestampArbitrary = dateArbitrary.map((date) => `${date}T10:30:00.000Z`);
 export const comboDraftArbitrary = fc.record({
   pen: createNameArbitrary(60),
   ink: createNameArbitrary(60),
-  nickname: makeOptional(createNameArbitrary(40)),
+  nickname: createOptionalArbitrary(createNameArbitrary(40)),
   nib: fc.constantFrom(...NIB_SIZES),
   inkType: fc.constantFrom(...INK_TYPES),
   wetness: fc.constantFrom(...WETNESS_LEVELS),
   paperGrade: fc.constantFrom(...PAPER_GRADES),
-  paperBrandId: makeOptional(fc.constantFrom(...PAPER_BRANDS.map((brand) => brand.id))),
+  paperBrandId: createOptionalArbitrary(fc.constantFrom(...PAPER_BRANDS.map((brand) => brand.id))),
   inkColor: fc.stringMatching(/^#[0-9A-F]{6}$/),
   inkedOn: dateArbitrary,
-  lastUsedOn: makeOptional(dateArbitrary),
-  putAwayOn: makeOptional(dateArbitrary),
-  cleaningIntervalDays: makeOptional(fc.integer({ min: 1, max: 365 })),
+  lastUsedOn: createOptionalArbitrary(dateArbitrary),
+  putAwayOn: createOptionalArbitrary(dateArbitrary),
+  cleaningIntervalDays: createOptionalArbitrary(fc.integer({ min: 1, max: 365 })),
 });
 
 const comboArbitrary = fc
@@ -63,7 +63,7 @@ const temperatureArbitrary = fc.integer({ min: -400, max: 500 }).map((tenths) =>
 
 const noteArbitrary = fc.record({
   outcome: fc.constantFrom(...WRITING_OUTCOMES),
-  conditions: makeOptional(
+  conditions: createOptionalArbitrary(
     fc.record({
       tempC: temperatureArbitrary,
       rhPct: percentArbitrary,
@@ -73,7 +73,7 @@ const noteArbitrary = fc.record({
 });
 
 const usageEntriesArbitrary = fc
-  .uniqueArray(fc.record({ date: dateArbitrary, note: makeOptional(noteArbitrary) }), {
+  .uniqueArray(fc.record({ date: dateArbitrary, note: createOptionalArbitrary(noteArbitrary) }), {
     selector: (entry) => entry.date,
   })
   .map((entries) => [...entries].sort((first, second) => first.date.localeCompare(second.date)));
@@ -131,7 +131,7 @@ export function createMutatedJsonArbitrary(json: string): fc.Arbitrary<string> {
   let valueCount = 0;
   JSON.parse(json, () => (valueCount += 1));
   return fc
-    .tuple(fc.nat(valueCount - 1), makeOptional(fc.jsonValue()))
+    .tuple(fc.nat(valueCount - 1), createOptionalArbitrary(fc.jsonValue()))
     .map(([targetIndex, replacement]) => {
       let index = 0;
       const mutated = JSON.parse(json, (_, value) =>

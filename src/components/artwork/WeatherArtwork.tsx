@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 
-import type { AirType } from '../../utils/scoring/summarizeAir';
+import type { WeatherType } from '../../utils/scoring/summarizeConditions';
 import { useColors } from '../theme/useColors';
 
 const SIZE = 220;
@@ -34,7 +34,7 @@ const SNOWFLAKE_ARMS = [15, 75, 135, 195, 255, 315].map((angle) => (
   />
 ));
 
-const SHAPES: Record<AirType, ReactNode> = {
+const SHAPES: Record<WeatherType, ReactNode> = {
   dry: CONTOUR_LINES,
   mild: SUN_RINGS,
   damp: WAVES,
@@ -42,7 +42,7 @@ const SHAPES: Record<AirType, ReactNode> = {
 };
 
 /** Faint line art for the top right corner of a hero card. */
-export function AirArtwork({ airType }: { airType: AirType }): ReactNode {
+export function WeatherArtwork({ weatherType }: { weatherType: WeatherType }): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden style={styles.corner}>
@@ -54,7 +54,7 @@ export function AirArtwork({ airType }: { airType: AirType }): ReactNode {
           strokeWidth={1.5}
           strokeLinecap="round"
         >
-          {SHAPES[airType]}
+          {SHAPES[weatherType]}
         </G>
       </Svg>
     </View>

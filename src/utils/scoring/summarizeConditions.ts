@@ -2,11 +2,11 @@ import type { Conditions } from '../domain/weather';
 import { roundHalfUp } from '../math';
 
 export type HumidityLevel = 'dry' | 'mild' | 'damp';
-export type AirType = HumidityLevel | 'cold';
+export type WeatherType = HumidityLevel | 'cold';
 type TemperatureLevel = 'cold' | 'mild' | 'warm';
 
-export interface AirSummary {
-  airType: AirType;
+export interface ConditionsSummary {
+  weatherType: WeatherType;
   headline: string;
 }
 
@@ -44,11 +44,11 @@ function getTemperatureLevel(tempC: number): TemperatureLevel {
   return tempC >= WARM_MIN_TEMP_C ? 'warm' : 'mild';
 }
 
-export function summarizeAir(conditions: Conditions): AirSummary {
+export function summarizeConditions(conditions: Conditions): ConditionsSummary {
   const humidityLevel = getHumidityLevel(conditions.rhPct);
   const temperatureLevel = getTemperatureLevel(conditions.tempC);
   return {
-    airType: temperatureLevel === 'cold' ? 'cold' : humidityLevel,
+    weatherType: temperatureLevel === 'cold' ? 'cold' : humidityLevel,
     headline: HEADLINES[temperatureLevel][humidityLevel],
   };
 }

@@ -1,6 +1,6 @@
-import { summarizeAir } from '../../../src/utils/scoring/summarizeAir';
+import { summarizeConditions } from '../../../src/utils/scoring/summarizeConditions';
 
-describe('summarizeAir', () => {
+describe('summarizeConditions', () => {
   it.each([
     [8, 40, 'Cold, dry air. Lines stay crisp, but open nibs dry out.'],
     [-20, 55, 'Cold air. Ink is slow to set, so give it a moment.'],
@@ -13,7 +13,7 @@ describe('summarizeAir', () => {
     [25, 55, 'Warm air. Ink dries sooner, on the page and on the nib.'],
     [25, 70, 'Warm, humid air. Lines may feather, so pick good paper.'],
   ])('describes tempC %d and rhPct %d as "%s"', (tempC, rhPct, expected) => {
-    expect(summarizeAir({ tempC, rhPct, dewPointC: 0 }).headline).toBe(expected);
+    expect(summarizeConditions({ tempC, rhPct, dewPointC: 0 }).headline).toBe(expected);
   });
 
   it.each([
@@ -22,6 +22,6 @@ describe('summarizeAir', () => {
     [20, 69.5, 'damp'],
     [5, 85, 'cold'],
   ])('classifies tempC %d and rhPct %d as %s', (tempC, rhPct, expected) => {
-    expect(summarizeAir({ tempC, rhPct, dewPointC: 0 }).airType).toBe(expected);
+    expect(summarizeConditions({ tempC, rhPct, dewPointC: 0 }).weatherType).toBe(expected);
   });
 });
