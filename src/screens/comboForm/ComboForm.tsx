@@ -84,7 +84,7 @@ export function ComboForm({
     }
   }
 
-  const { setup, userChoices, applyChoice } = usePickerValues(form);
+  const { setup, userChoices, applyChoice, applyInkColor } = usePickerValues(form);
   const unlockBrands = useCallback(
     () => navigation.navigate('Upgrade', { feature: 'brandPapers' }),
     [navigation],
@@ -113,10 +113,7 @@ export function ComboForm({
     >
       <NameFields form={form} scroller={scroller} userChoices={userChoices} />
       <Section title="Ink colour">
-        <InkColorPicker
-          value={form.values.inkColor}
-          onChange={(inkColor) => applyChoice({ inkColor })}
-        />
+        <InkColorPicker value={form.values.inkColor} onChange={applyInkColor} />
       </Section>
       <SetupFields
         setup={setup}

@@ -9,6 +9,7 @@ interface PickerValues {
   /** The values that the user has picked in this form. */
   userChoices: Partial<ComboFormValues>;
   applyChoice: (changes: Partial<ComboFormValues>) => void;
+  applyInkColor: (inkColor: string) => void;
 }
 
 /** Returns stable references, so that typing a name does not re-render the pickers. */
@@ -26,5 +27,6 @@ export function usePickerValues({ values, setValues }: FormikProps<ComboFormValu
     },
     [setValues],
   );
-  return { setup, userChoices, applyChoice };
+  const applyInkColor = useCallback((inkColor: string) => applyChoice({ inkColor }), [applyChoice]);
+  return { setup, userChoices, applyChoice, applyInkColor };
 }
