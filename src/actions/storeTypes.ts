@@ -11,9 +11,9 @@ import type { rootReducer } from './rootReducer';
 
 export interface ThunkServices extends Services {
   /**
-   * Serializes all access to `storage`. A task reads the state when it starts, writes, and then
-   * dispatches, so the store never shows a change that storage lacks. A task that awaits another
-   * queued task deadlocks.
+   * Serializes all access to `storage`. A task that changes the user's data reads the state when it
+   * starts, writes, and then dispatches. Weather and `isPro` are dispatched before their write,
+   * because they can be fetched again. A task that awaits another queued task deadlocks.
    */
   enqueueStorageTask: TaskQueue;
 }

@@ -19,7 +19,7 @@ import { selectSnapshot, selectWeatherCache, selectWeatherFailure } from './weat
 
 const WEATHER_MAX_AGE_MINUTES = 30;
 
-/** The one source of the air that scores, tips, forecast, alerts, notes and records describe. */
+/** Applies `environment` to the conditions of scores, tips, forecast, alerts, notes and records. */
 const selectConditionsAdjuster = createSelector(
   [selectEnvironment, selectRoomTempC, selectHasAirConditioning],
   (environment, roomTempC, hasAirConditioning): ConditionsAdjuster =>

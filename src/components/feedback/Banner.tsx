@@ -19,7 +19,7 @@ interface Props {
   action?: ButtonAction;
 }
 
-/** Below this message width, the action moves below it. */
+/** The action wraps to the next line when the message would be narrower than this. */
 const MESSAGE_MIN_WIDTH = 130;
 
 export function Banner({

@@ -73,7 +73,7 @@ export function useShowToast(): ShowToast {
 }
 
 const styles = StyleSheet.create({
-  // Clears the primary button at the bottom of each screen.
+  // Positions the toast above the primary button at the bottom of each screen.
   wrapper: { bottom: BUTTON_HEIGHT + SPACING.lg },
   snackbar: { borderRadius: RADII.field, marginHorizontal: SCREEN_MARGIN },
   action: { minHeight: MIN_TOUCH_SIZE },

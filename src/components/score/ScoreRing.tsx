@@ -22,7 +22,7 @@ interface Props {
   flow: number | undefined;
   inkColor: string;
   size: keyof typeof RING_SIZES;
-  /** The parent's accessibility label states the score, so the ring is no stop of its own. */
+  /** The parent's accessibility label states the score, so the ring is not focusable. */
   isLabeledByParent?: boolean;
   /** Called once, on mount. A list returns false while it mounts rows because of scrolling. */
   shouldAnimateOnMount?: () => boolean;
