@@ -5,6 +5,7 @@ import { WORKBOOK_BYTES } from '../../dev/samples/sampleFiles';
 import type { Seed } from '../../dev/seedServices';
 import { buildCombo } from '../helpers/buildCombo';
 import type { TestServices } from '../helpers/createTestServices';
+import { readFixture } from '../helpers/readFixture';
 import {
   doubleTapControl,
   fillField,
@@ -17,7 +18,7 @@ import {
   selectOption,
 } from '../helpers/renderApp';
 import { failStorage, readStoredCombos } from './storageHelpers';
-import { openTransferScreen, readFixture } from './transferHelpers';
+import { openTransferScreen } from './transferHelpers';
 
 const IMPORT_ROW = /^Import a CSV file/;
 const COMPANION_CSV = readFixture('import/companion_currently_inked.csv');
@@ -245,4 +246,14 @@ describe('the exported file', () => {
 
     expect(readStoredCombos(services)).toMatchObject([COMBO_FIELDS]);
   });
+});
+
+it('lists an unknown value in each of the two paper columns', async () => {
+  await openTransferScreen(
+    buildPickedFile('Pen,Ink,Nib,Paper,Notebook\nEco,Oxblood,F,napkin,diary'),
+  );
+
+  await pressControls(/^Import a CSV file/);
+
+  expect(screen.getAllByText(/doesn’t know the paper/)).toHaveLength(2);
 });

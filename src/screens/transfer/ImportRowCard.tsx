@@ -85,9 +85,9 @@ export const ImportRowCard = memo(function ImportRowCard({
         </TouchableRipple>
         <IconButton icon="pencil-outline" label={`Edit ${title}`} onPress={openEditor} />
       </Row>
-      {resolveImportDraft(draft, today).problems.map((problem) => (
+      {resolveImportDraft(draft, today).problems.map((problem, index) => (
         <ImportProblemPrompt
-          key={problem.field}
+          key={index}
           rowNumber={rowNumber}
           problem={problem}
           onEdit={openEditor}
