@@ -10,7 +10,7 @@ import { selectToday } from '../device/deviceSlice';
 import { selectIsPro } from '../settings/settingsSlice';
 import type { RootState } from '../storeTypes';
 import { selectConditions } from '../weather/weatherSelectors';
-import { selectCombos } from './combosSlice';
+import { selectComboCount, selectCombos } from './combosSlice';
 
 export interface TodayCombo {
   combo: Combo;
@@ -57,5 +57,5 @@ export const selectOwnedPaperBrands = createSelector([selectCombos], (combos) =>
 });
 
 export function selectAvailableSlotCount(state: RootState): number {
-  return countAvailableSlots(selectCombos(state).length, selectIsPro(state));
+  return countAvailableSlots(selectComboCount(state), selectIsPro(state));
 }

@@ -7,7 +7,7 @@ import { selectIsPro } from '../settings/settingsSlice';
 import type { AsyncAppThunk } from '../storeTypes';
 import { assertValidCombo, commitComboChanges, commitCombos } from './comboCommits';
 import { selectAvailableSlotCount } from './comboSelectors';
-import { selectCombos } from './combosSlice';
+import { selectComboCount, selectCombos } from './combosSlice';
 
 /** Adds all of `drafts` in one write, or none of them. */
 export function addCombos(drafts: readonly ComboDraft[]): AsyncAppThunk {
@@ -18,7 +18,7 @@ export function addCombos(drafts: readonly ComboDraft[]): AsyncAppThunk {
         throw new ProRequiredError('unlimitedCombos');
       }
       if (drafts.some((draft) => draft.paperBrandId)) assertPro(selectIsPro(state), 'brandPapers');
-      assertStorageCapacity(selectCombos(state).length + drafts.length);
+      assertStorageCapacity(selectComboCount(state) + drafts.length);
 
       const { timestamp } = dispatch(readClock());
       const addedCombos = drafts.map((draft) => ({

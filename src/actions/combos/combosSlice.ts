@@ -17,10 +17,11 @@ export const combosSlice = createSlice({
   },
   selectors: {
     selectCombos: (combos) => combos,
+    selectComboCount: (combos) => combos.length,
     selectComboById: (combos, comboId: string | undefined) =>
       combos.find((combo) => combo.id === comboId),
   },
 });
 
 export const { combosStored } = combosSlice.actions;
-export const { selectCombos, selectComboById } = combosSlice.selectors;
+export const { selectCombos, selectComboCount, selectComboById } = combosSlice.selectors;

@@ -5,10 +5,10 @@ import {
 } from '../../utils/domain/computeStatistics';
 import { assertPro } from '../../utils/domain/proRules';
 import { buildDailyScores } from '../../utils/domain/scoreHistory';
-import { mergeHistory, pruneHistory, readHistory } from '../../utils/storage/scoreHistoryStorage';
+import { readComboRecords } from '../../utils/storage/readComboRecords';
+import { mergeHistory, pruneHistory } from '../../utils/storage/scoreHistoryStorage';
 import { getScoresKey } from '../../utils/storage/storageKeys';
 import { writeValue } from '../../utils/storage/storedValues';
-import { readUsage } from '../../utils/storage/usageStorage';
 import type { Validated } from '../../utils/storage/validators';
 import { selectScoredCombos } from '../combos/comboSelectors';
 import { selectCombos } from '../combos/combosSlice';
@@ -43,13 +43,8 @@ export function loadStatistics(): AsyncAppThunk<Validated<Statistics>> {
     enqueueStorageTask(async () => {
       assertPro(selectIsPro(getState()), 'statistics');
       const combos = selectCombos(getState());
-      const comboIds = combos.map((combo) => combo.id);
       const dates = listStatisticsDates(selectToday(getState()));
-      const history = await readHistory(storage, dates);
-      const usage = await readUsage(storage, comboIds);
-      return {
-        value: computeStatistics(combos, history.value, usage.value, dates),
-        isCorrupt: history.isCorrupt || usage.isCorrupt,
-      };
+      const { history, usage, isCorrupt } = await readComboRecords(storage, combos, dates);
+      return { value: computeStatistics(combos, history, usage, dates), isCorrupt };
     });
 }

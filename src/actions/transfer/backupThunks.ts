@@ -1,10 +1,7 @@
-import {
-  listHistoryDates,
-  mergeHistory,
-  readHistory,
-} from '../../utils/storage/scoreHistoryStorage';
+import { readComboRecords } from '../../utils/storage/readComboRecords';
+import { listHistoryDates, mergeHistory } from '../../utils/storage/scoreHistoryStorage';
 import { assertStorageCapacity } from '../../utils/storage/storageCapacity';
-import { readUsage, writeUsage } from '../../utils/storage/usageStorage';
+import { writeUsage } from '../../utils/storage/usageStorage';
 import type { Validated } from '../../utils/storage/validators';
 import { assignNewComboIds } from '../../utils/transfer/assignNewComboIds';
 import type { Backup } from '../../utils/transfer/backup';
@@ -25,18 +22,17 @@ function readBackup(): AsyncAppThunk<Validated<Backup>> {
   return (dispatch, getState, { enqueueStorageTask, storage }) =>
     enqueueStorageTask(async () => {
       const combos = selectCombos(getState());
-      const comboIds = combos.map((combo) => combo.id);
-      const history = await readHistory(storage, await listHistoryDates(storage));
-      const usage = await readUsage(storage, comboIds);
+      const dates = await listHistoryDates(storage);
+      const { history, usage, isCorrupt } = await readComboRecords(storage, combos, dates);
       return {
         value: {
           createdAt: dispatch(readClock()).timestamp,
           combos,
-          history: history.value,
-          usage: usage.value,
+          history,
+          usage,
           preferences: selectSettings(getState()),
         },
-        isCorrupt: history.isCorrupt || usage.isCorrupt,
+        isCorrupt,
       };
     });
 }

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 
 import { chooseDeviceLocation } from '../../actions/location/locationThunks';
-import { useShowToast } from '../../components/feedback/ToastProvider';
 import type { LocationAccess } from '../../utils/services';
-import { formatSaveError } from './formatSaveError';
-import { useAppDispatch } from './storeHooks';
 import { useExclusiveTask } from './useExclusiveTask';
+import { useRunAction } from './useRunAction';
 
 export type LocationRefusal = Exclude<LocationAccess, 'granted'>;
 
@@ -16,19 +14,15 @@ interface DeviceLocationRequest {
 }
 
 export function useDeviceLocationRequest(onGranted?: () => void): DeviceLocationRequest {
-  const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const runAction = useRunAction();
   const [isLocating, runExclusively] = useExclusiveTask();
   const [refusal, setRefusal] = useState<LocationRefusal>();
 
   async function switchToDeviceLocation(): Promise<void> {
-    try {
-      const access = await dispatch(chooseDeviceLocation());
-      if (access === 'granted') onGranted?.();
-      else setRefusal(access);
-    } catch (error) {
-      showToast(formatSaveError(error));
-    }
+    const result = await runAction(chooseDeviceLocation());
+    if (!result) return;
+    if (result.value === 'granted') onGranted?.();
+    else setRefusal(result.value);
   }
 
   return { isLocating, refusal, requestLocation: () => runExclusively(switchToDeviceLocation) };

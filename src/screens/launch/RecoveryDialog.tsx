@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { selectCombos } from '../../actions/combos/combosSlice';
+import { selectComboCount } from '../../actions/combos/combosSlice';
 import { selectLaunchState } from '../../actions/launch/launchSlice';
 import { acknowledgeRecovery, shareCorruptCombos } from '../../actions/launch/recoveryThunks';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
@@ -11,7 +11,7 @@ import { useRunAction } from '../common/useRunAction';
 export function RecoveryDialog(): ReactNode {
   const runAction = useRunAction();
   const { hasCorruptCombos, hasCorruptSettings } = useAppSelector(selectLaunchState);
-  const comboCount = useAppSelector((state) => selectCombos(state).length);
+  const comboCount = useAppSelector(selectComboCount);
   if (!hasCorruptCombos && !hasCorruptSettings) return null;
 
   const sentences = [

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { selectCombos } from '../../actions/combos/combosSlice';
+import { selectComboCount } from '../../actions/combos/combosSlice';
 import { AppText } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
 import { Banner } from '../../components/feedback/Banner';
@@ -16,7 +16,7 @@ import { StatisticsSections } from './StatisticsSections';
 import { useStatistics } from './useStatistics';
 
 export function StatisticsScreen(): ReactNode {
-  const comboCount = useAppSelector((state) => selectCombos(state).length);
+  const comboCount = useAppSelector(selectComboCount);
   const openNewComboForm = useOpenNewComboForm();
   const [state, reloadStatistics] = useStatistics();
   const header = <NavigationHeader title="Statistics" />;

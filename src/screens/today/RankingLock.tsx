@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { selectInkedCombos } from '../../actions/combos/comboSelectors';
-import { selectCombos } from '../../actions/combos/combosSlice';
+import { selectComboCount } from '../../actions/combos/combosSlice';
 import { selectIsPro } from '../../actions/settings/settingsSlice';
 import { Card } from '../../components/base/Card';
 import { ListRow } from '../../components/base/ListRow';
@@ -14,7 +14,7 @@ import { useAppSelector } from '../common/storeHooks';
 export function RankingLock(): ReactNode {
   const navigation = useAppNavigation();
   const isPro = useAppSelector(selectIsPro);
-  const comboCount = useAppSelector((state) => selectCombos(state).length);
+  const comboCount = useAppSelector(selectComboCount);
   const inkedCount = useAppSelector((state) => selectInkedCombos(state).length);
   if (isPro || inkedCount < 2) return null;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { selectCombos } from '../../actions/combos/combosSlice';
+import { selectComboCount } from '../../actions/combos/combosSlice';
 import { selectLocale, selectToday } from '../../actions/device/deviceSlice';
 import { selectIsPro } from '../../actions/settings/settingsSlice';
 import { AppText } from '../../components/base/AppText';
@@ -22,7 +22,7 @@ export function TodayHeader({ onSearch }: { onSearch: () => void }): ReactNode {
   const today = useAppSelector(selectToday);
   const locale = useAppSelector(selectLocale);
   const isPro = useAppSelector(selectIsPro);
-  const hasSearch = useAppSelector((state) => selectCombos(state).length >= SEARCH_MIN_COMBO_COUNT);
+  const hasSearch = useAppSelector((state) => selectComboCount(state) >= SEARCH_MIN_COMBO_COUNT);
 
   function openStatistics(): void {
     if (isPro) navigation.navigate('Statistics');

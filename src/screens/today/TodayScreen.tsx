@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
-import { selectCombos } from '../../actions/combos/combosSlice';
+import { selectComboCount } from '../../actions/combos/combosSlice';
 import { refreshWeather } from '../../actions/weather/weatherThunks';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -25,7 +25,7 @@ export function TodayScreen(): ReactNode {
   const colors = useColors();
   const bottomPadding = useBottomPadding();
   const openNewComboForm = useOpenNewComboForm();
-  const hasCombos = useAppSelector((state) => selectCombos(state).length > 0);
+  const hasCombos = useAppSelector((state) => selectComboCount(state) > 0);
   const [isRefreshing, runExclusively] = useExclusiveTask();
   const [query, setQuery] = useSearchQuery();
 

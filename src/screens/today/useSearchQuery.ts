@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { subscribeToAlertTaps } from '../../actions/alerts/alertThunks';
-import { selectCombos } from '../../actions/combos/combosSlice';
+import { selectComboCount } from '../../actions/combos/combosSlice';
 import { useAppDispatch, useAppSelector } from '../common/storeHooks';
 
 type Query = string | undefined;
@@ -12,7 +12,7 @@ type Query = string | undefined;
  */
 export function useSearchQuery(): [query: Query, setQuery: (query: Query) => void] {
   const dispatch = useAppDispatch();
-  const comboCount = useAppSelector((state) => selectCombos(state).length);
+  const comboCount = useAppSelector(selectComboCount);
   const [query, setQuery] = useState<Query>();
   const [previousComboCount, setPreviousComboCount] = useState(comboCount);
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { selectCombos } from '../../actions/combos/combosSlice';
+import { selectComboCount } from '../../actions/combos/combosSlice';
 import { selectLocale } from '../../actions/device/deviceSlice';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
 import { getDeviceDate } from '../../utils/domain/localDate';
@@ -17,7 +17,7 @@ interface Props {
 
 export function RestoreDialog({ backup, onConfirm, onDismiss }: Props): ReactNode {
   const locale = useAppSelector(selectLocale);
-  const comboCount = useAppSelector((state) => selectCombos(state).length);
+  const comboCount = useAppSelector(selectComboCount);
   const backupDate = formatDateWithYear(getDeviceDate(Date.parse(backup.createdAt)), locale);
   const replacedData =
     comboCount === 0

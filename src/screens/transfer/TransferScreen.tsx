@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { selectCombos } from '../../actions/combos/combosSlice';
+import { selectComboCount } from '../../actions/combos/combosSlice';
 import { pickBackup, restoreBackup, shareBackup } from '../../actions/transfer/backupThunks';
 import { pickCsvFile, shareComboCsv } from '../../actions/transfer/csvThunks';
 import { HeroCard } from '../../components/artwork/HeroCard';
@@ -25,7 +25,7 @@ import { TransferDone } from './TransferDone';
 
 export function TransferScreen({ navigation }: ScreenProps<'Transfer'>): ReactNode {
   const dispatch = useAppDispatch();
-  const comboCount = useAppSelector((state) => selectCombos(state).length);
+  const comboCount = useAppSelector(selectComboCount);
   const [isBusy, runExclusively] = useExclusiveTask();
   const [errorMessage, setErrorMessage] = useState<string>();
   const [pickedBackup, setPickedBackup] = useState<Backup>();

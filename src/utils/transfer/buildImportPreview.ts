@@ -1,5 +1,4 @@
 import type { Combo } from '../domain/combo';
-import { isWithinLength, NAME_MAX_LENGTH } from '../domain/comboRules';
 import type { LocalDate } from '../domain/localDate';
 import { findDuplicateRowNumbers, getDuplicateKey } from './findDuplicateRowNumbers';
 import type { ImportDraft, SkippedRow } from './importDraft';
@@ -26,9 +25,12 @@ interface Collection {
 }
 
 /** An overlong name was shortened if it was imported before, so only the other name can match. */
-function hasShortenedCopy({ pen, ink }: ImportDraft, combos: readonly Combo[]): boolean {
-  if (!isWithinLength(pen, NAME_MAX_LENGTH)) return combos.some((combo) => combo.ink === ink);
-  return !isWithinLength(ink, NAME_MAX_LENGTH) && combos.some((combo) => combo.pen === pen);
+function hasShortenedCopy({ pen, ink, problems }: ImportDraft, combos: readonly Combo[]): boolean {
+  const overlongFields = problems
+    .filter(({ kind }) => kind === 'nameTooLong')
+    .map(({ field }) => field);
+  if (overlongFields.includes('pen')) return combos.some((combo) => combo.ink === ink);
+  return overlongFields.includes('ink') && combos.some((combo) => combo.pen === pen);
 }
 
 /** Skips the rows that the collection already holds, and selects as many new rows as fit. */
