@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const CONTROL_ROLES = ['checkbox', 'combobox', 'menuitem', 'radio', 'switch'] as const;
+const CONTROL_ROLES = ['checkbox', 'menuitem', 'radio', 'switch'] as const;
 
 export function getControl(page: Page, name: string | RegExp) {
   const options = { name, exact: true };

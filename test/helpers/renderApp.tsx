@@ -9,7 +9,7 @@ import { createSeededServices, createTestServices, type TestServices } from './c
 
 /** Longer than a screen transition and the search debounce, shorter than a toast. */
 const SETTLE_TIME_MS = 1000;
-const CONTROL_ROLES = /^(button|checkbox|combobox|link|menuitem|radio|switch)$/;
+const CONTROL_ROLES = /^(button|checkbox|link|menuitem|radio|switch)$/;
 
 beforeEach(() => {
   jest.useFakeTimers();

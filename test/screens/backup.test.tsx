@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPickedFile } from '../../dev/fakes/createFakeFileTransfer';
 import type { SharedFile } from '../../src/utils/services';
 import { buildCombo } from '../helpers/buildCombo';
+import { readFixture } from '../helpers/readFixture';
 import {
   getAlert,
   getControl,
@@ -12,7 +13,7 @@ import {
   queryControl,
 } from '../helpers/renderApp';
 import { failStorage, readStoredCombos } from './storageHelpers';
-import { openTransferScreen, readFixture } from './transferHelpers';
+import { openTransferScreen } from './transferHelpers';
 
 const RESTORE_ROW = /^Restore from a backup/;
 const BACKUP_TEXT = readFixture('backup-v1.json');

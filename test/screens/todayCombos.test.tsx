@@ -203,9 +203,8 @@ describe('searching 9 combos', () => {
 });
 
 it('closes the search when a combo is added from its results', async () => {
-  const combos = Array.from({ length: 9 }, (_, index) => buildCombo({ pen: `Pen ${index}` }));
-  await renderSeededApp({ combos, settings: { isPro: true } });
-  await pressControls('Search', /Pen 1 with/, 'Duplicate');
+  await renderSeededApp({ combos: buildCombos(9), settings: { isPro: true } });
+  await pressControls('Search', /Jinhao 1 with/, 'Duplicate');
 
   await pressControls('Save');
 

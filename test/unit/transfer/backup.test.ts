@@ -4,7 +4,8 @@ import type { WritingNote } from '../../../src/utils/domain/usage';
 import type { Backup } from '../../../src/utils/transfer/backup';
 import { formatBackup } from '../../../src/utils/transfer/formatBackup';
 import { parseBackup } from '../../../src/utils/transfer/parseBackup';
-import { buildCombo, readFixture } from './builders';
+import { readFixture } from '../../helpers/readFixture';
+import { buildCombo } from './builders';
 
 const FIXTURE_TEXT = readFixture('backup-v1.json');
 const FIXTURE: Backup & { format: string; schemaVersion: number } = JSON.parse(FIXTURE_TEXT);

@@ -1,13 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import type { Combo } from '../../../src/utils/domain/combo';
 import type { ImportDraft } from '../../../src/utils/transfer/importDraft';
 import { parseComboCsv } from '../../../src/utils/transfer/parseComboCsv';
-
-export function readFixture(path: string): string {
-  return readFileSync(join(__dirname, '../../fixtures', path), 'utf8');
-}
 
 export function buildCombo(overrides: Partial<Combo> = {}): Combo {
   return {

@@ -1,5 +1,6 @@
 import { parseComboCsv } from '../../../src/utils/transfer/parseComboCsv';
-import { parseSingleRow, readFixture } from './builders';
+import { readFixture } from '../../helpers/readFixture';
+import { parseSingleRow } from './builders';
 
 const COMPANION_HEADER = 'Pen;Ink;Date Inked;Date Cleaned;Comment\n';
 

@@ -8,13 +8,14 @@ import { parseBackup } from '../../../src/utils/transfer/parseBackup';
 import { parseComboCsv } from '../../../src/utils/transfer/parseComboCsv';
 import { resolveImportDraft } from '../../../src/utils/transfer/resolveImportDraft';
 import { TransferError } from '../../../src/utils/transfer/TransferError';
+import { readFixture } from '../../helpers/readFixture';
 import {
   backupArbitrary,
   comboDraftArbitrary,
   createMutatedJsonArbitrary,
   createMutatedTextArbitrary,
 } from './arbitraries';
-import { buildCombo, readFixture } from './builders';
+import { buildCombo } from './builders';
 
 const TODAY = '2027-01-08';
 const ROUND_TRIP_OPTIONS = { seed: 20270108, numRuns: 200 };
